@@ -1,0 +1,31 @@
+import { getTimes } from "suncalc";
+
+import { instantAt } from "@/utils/time/zone";
+
+// Plans, year curves and imports ask for the same days again and again.
+const MAX_REMEMBERED = 2048;
+const remembered = new Map();
+
+const solve = ({ lat, lon }, day, zone) => {
+    // Asked at midday and without a UTC offset, suncalc answers for one solar day. With
+    // the offset it would pair a June sunrise in Reykjavik with the sunset before it.
+    const times = getTimes(new Date(instantAt(day, 12 * 60, zone)), lat, lon);
+    return {
+        sunrise: times.sunrise?.getTime() ?? null,
+        sunset: times.sunset?.getTime() ?? null,
+        noon: times.solarNoon.getTime()
+    };
+};
+
+/**
+ * The solar noon on a local date, with the sunrise before it and the sunset after it.
+ * Either can fall on another date, and is null when the sun does not cross the horizon.
+ */
+export const sunDay = (place, day, zone) => {
+    const key = `${day} ${place.lat} ${place.lon} ${zone}`;
+    if (!remembered.has(key)) {
+        if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+        remembered.set(key, solve(place, day, zone));
+    }
+    return remembered.get(key);
+};
