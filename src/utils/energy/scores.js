@@ -1,0 +1,57 @@
+import { sleptMin } from "@/utils/sleep/sleepDays";
+import { overlapOf } from "@/utils/sun/solarNight";
+import { toMs } from "@/utils/time/units";
+
+export const FULL_RECOVERY_MIN = 480;
+const DURATION_POINTS = 60;
+const AWAKENING_POINTS = 4;
+const SNOOZE_POINTS = 20;
+const DEEP_WAKE_POINTS = 30;
+
+export const sleepWindowOf = (night) => ({
+    start: toMs(night.start),
+    end: toMs(night.end)
+});
+
+/** Null for a night that was saved without a place. */
+export const solarWindowOf = ({ solarNightStart, solarNightEnd }) =>
+    solarNightStart && solarNightEnd
+        ? { start: toMs(solarNightStart), end: toMs(solarNightEnd) }
+        : null;
+
+const alignmentOf = (night) => {
+    const sleep = sleepWindowOf(night);
+    const solar = solarWindowOf(night);
+    if (!solar || sleep.end <= sleep.start) return null;
+    const shared = Math.max(0, overlapOf(sleep, solar));
+    return Math.round((100 * shared) / (sleep.end - sleep.start));
+};
+
+/** Points lost to a short sleep, and to awakenings. Without stages, duration decides all. */
+export const recoveryCosts = (night) => {
+    const awakenings = night.summary.awakenings ?? null;
+    const weight = awakenings === null ? 100 : DURATION_POINTS;
+    const earned =
+        (weight * Math.min(sleptMin(night), FULL_RECOVERY_MIN)) / FULL_RECOVERY_MIN;
+    return {
+        duration: weight - Math.round(earned),
+        awakenings: Math.min(AWAKENING_POINTS * (awakenings ?? 0), 100 - weight)
+    };
+};
+
+/** Points lost to snoozes, and to an alarm that rang in deep sleep. */
+export const wakeCosts = ({ snoozes = 0, summary }) => {
+    const deep = summary.stageAtAlarm === "deep" ? DEEP_WAKE_POINTS : 0;
+    return { snoozes: Math.min(SNOOZE_POINTS * snoozes, 100 - deep), deep };
+};
+
+/** The three scores, 0–100 or null, of a Night whose other summary fields are filled. */
+export const scoreNight = (night) => {
+    const recovery = recoveryCosts(night);
+    const wake = wakeCosts(night);
+    return {
+        alignment: alignmentOf(night),
+        recovery: 100 - recovery.duration - recovery.awakenings,
+        wakeQuality: night.actualWake ? 100 - wake.snoozes - wake.deep : null
+    };
+};
