@@ -1,0 +1,132 @@
+import { createTurns } from "@/utils/inTurn";
+import { SECOND } from "@/utils/time/units";
+
+// Most important first. The microphone comes after all of them.
+const ROLES = ["ring", "preview", "windDown"];
+const CHECK_EVERY = 5 * SECOND;
+const MICROPHONE_PATIENCE = 3 * SECOND;
+
+/**
+ * The one owner of the speaker and the microphone. On iOS an open microphone silences
+ * playback, so exactly one of them runs: callers say what they want, and the most
+ * important wish gets the hardware. Whatever a phone call or the system has stopped is
+ * started again.
+ */
+export const createAudioSession = ({ clock, microphone, speaker }) => {
+    const inTurn = createTurns();
+    const wishes = {};
+    let holder = null;
+    let heard = false;
+    let cancelCheck = () => {};
+
+    const wanted = () =>
+        [...ROLES, "listen"].map((role) => wishes[role]).find(Boolean) ?? null;
+
+    // A microphone that fails or hangs must never hold the alarm up.
+    const patiently = (call) =>
+        new Promise((resolve) => {
+            const cancel = clock.after(MICROPHONE_PATIENCE, resolve);
+            const done = () => resolve(cancel());
+            call.then(done, done);
+        });
+
+    const release = async () => {
+        const last = holder;
+        holder = null;
+        cancelCheck();
+        if (last?.role === "listen") await patiently(microphone.stop());
+        else if (last) await speaker.stop().catch(() => {});
+    };
+
+    const end = (wish) => {
+        if (wishes[wish.role] !== wish) return;
+        delete wishes[wish.role];
+        wish.onEnd?.();
+    };
+
+    const openMicrophone = (wish) =>
+        patiently(
+            microphone.start((samples, sampleRate) => {
+                heard = true;
+                if (wanted() === wish) wish.onBuffer(samples, sampleRate);
+            })
+        );
+
+    const sound = async (wish) => {
+        const onEnd = () => {
+            end(wish);
+            settle();
+        };
+        try {
+            await speaker.play(wish.source, {
+                loop: wish.loop,
+                volume: wish.volume,
+                onEnd
+            });
+            wish.played = true;
+        } catch (error) {
+            // A loop that has played is only interrupted, and the next check tries again.
+            if (wish.played && wish.loop) return;
+            wish.error = error;
+            end(wish);
+        }
+    };
+
+    const handOver = async () => {
+        while (holder !== wanted()) {
+            await release();
+            holder = wanted();
+            if (holder) await (holder.role === "listen" ? openMicrophone : sound)(holder);
+        }
+        watch();
+    };
+
+    const settle = () => inTurn(handOver);
+
+    const watch = () => {
+        cancelCheck();
+        heard = false;
+        if (holder) cancelCheck = clock.after(CHECK_EVERY, check);
+    };
+
+    const check = () => {
+        const suspect = holder;
+        if (suspect.role === "listen" ? heard : speaker.isPlaying()) return watch();
+        if (suspect.role !== "listen" && !suspect.loop) end(suspect);
+        inTurn(async () => {
+            if (holder === suspect) await release();
+            await handOver();
+        });
+    };
+
+    const stop = (...roles) => {
+        roles.forEach((role) => wishes[role] && end(wishes[role]));
+        return settle();
+    };
+
+    return {
+        /** Rejects if it will not play. `onEnd` comes once, however the sound ends. */
+        play: async (role, source, { loop = false, volume = 1, onEnd } = {}) => {
+            const wish = { role, source, loop, volume, onEnd };
+            [wishes[role], role === "ring" && wishes.preview]
+                .filter(Boolean)
+                .forEach(end);
+            wishes[role] = wish;
+            await settle();
+            if (wish.error) throw wish.error;
+        },
+        setVolume: (role, volume) => {
+            if (!wishes[role]) return;
+            wishes[role].volume = volume;
+            if (holder === wishes[role]) speaker.setVolume(volume);
+        },
+        stop: (role) => stop(role),
+        /** Buffers come whenever nothing plays. */
+        listen: (onBuffer) => {
+            wishes.listen = { role: "listen", onBuffer };
+            return settle();
+        },
+        stopListening: () => stop("listen"),
+        silence: () => stop(...ROLES, "listen")
+    };
+};

@@ -1,0 +1,11 @@
+import { startDeviceWatch } from "./deviceWatch";
+import { startLanguageWatch } from "./languageWatch";
+import { startToastTimer } from "./toastTimer";
+
+const PARTS = [startLanguageWatch, startDeviceWatch, startToastTimer];
+
+/** Starts what runs whichever screen shows, and returns the function that stops it. */
+export const startRuntime = (context) => {
+    const stops = PARTS.map((start) => start(context));
+    return () => stops.forEach((stop) => stop());
+};

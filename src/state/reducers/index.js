@@ -1,0 +1,27 @@
+import { combineReducers } from "@reduxjs/toolkit";
+
+import { dataErased, slicesLoaded } from "../actions/storageActions";
+import { deviceReducer } from "./deviceReducer";
+import { entitlementReducer } from "./entitlementReducer";
+import { nightsReducer } from "./nightsReducer";
+import { settingsReducer } from "./settingsReducer";
+import { toastReducer } from "./toastReducer";
+import { unreadableReducer } from "./unreadableReducer";
+
+const combined = combineReducers({
+    device: deviceReducer,
+    entitlement: entitlementReducer,
+    nights: nightsReducer,
+    settings: settingsReducer,
+    toast: toastReducer,
+    unreadable: unreadableReducer
+});
+
+export const rootReducer = (state, action) => {
+    if (slicesLoaded.match(action)) return { ...state, ...action.payload };
+    if (!dataErased.match(action)) return combined(state, action);
+
+    // Erasing lands on the empty tabs, not back in onboarding.
+    const settings = { ...settingsReducer.getInitialState(), onboarded: true };
+    return combined({ device: state.device, settings }, action);
+};

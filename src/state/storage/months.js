@@ -1,0 +1,28 @@
+import { toIso, toMs } from "@/utils/time/units";
+
+/** Nights are stored by the UTC month of their start, so a save rewrites one month. */
+export const monthAt = (ms) => toIso(ms).slice(0, 7);
+export const monthOf = (night) => monthAt(toMs(night.start));
+
+// Frozen lists spare Immer a walk through every night.
+export const withoutNights = (months, ids) =>
+    Object.fromEntries(
+        Object.entries(months).map(([month, nights]) => {
+            const kept = nights.filter((night) => !ids.has(night.id));
+            return [month, kept.length < nights.length ? Object.freeze(kept) : nights];
+        })
+    );
+
+/** Adds or replaces nights, newest first. A month that is not touched keeps its identity. */
+export const withNights = (months, nights) => {
+    const merged = withoutNights(months, new Set(nights.map((night) => night.id)));
+    const touched = {};
+    for (const night of nights) {
+        const month = monthOf(night);
+        (touched[month] ??= [...(merged[month] ?? [])]).push(night);
+    }
+    for (const [month, list] of Object.entries(touched)) {
+        merged[month] = Object.freeze(list.sort((a, b) => toMs(b.start) - toMs(a.start)));
+    }
+    return merged;
+};

@@ -1,0 +1,4 @@
+// Milliseconds.
+export const SKY_FADE = 3000;
+export const CONTENT_FADE = 1000;
+export const TOAST_STAY = 7000;
