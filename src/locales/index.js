@@ -5,10 +5,10 @@ import { createInstance } from "i18next";
 
 import en from "./en";
 
-export const createI18n = () => {
+export const createI18n = (language = "en") => {
     const i18n = createInstance();
     i18n.init({
-        lng: "en",
+        lng: language,
         fallbackLng: "en",
         resources: { en: { translation: en } },
         initAsync: false,

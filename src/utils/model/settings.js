@@ -41,6 +41,8 @@ export const Settings = v.object({
     soundDetectionEnabled: flag(true),
     sleepNeedMin: v.optional(whole(...SLEEP_NEED_RANGE_MIN), 8 * 60),
     bedtimeReminder: flag(false),
+    // Mornings off work, which social jet lag is measured against.
+    freeDays: v.optional(weekdays, [0, 6]),
 
     goal: v.optional(v.picklist(GOALS), "gentle"),
     onboarded: flag(false),

@@ -1,0 +1,5 @@
+import TabFrame from "@/components/Shell/TabFrame";
+
+export default function Layout() {
+    return <TabFrame />;
+}

@@ -1,0 +1,5 @@
+import Pages from "@/components/Shell/Pages";
+
+export default function Layout() {
+    return <Pages />;
+}

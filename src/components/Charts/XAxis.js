@@ -1,0 +1,47 @@
+import { Path } from "react-native-svg";
+
+import { colors } from "@/theme";
+import { clamp, sum } from "@/utils/numbers";
+
+import ChartLabel from "./ChartLabel";
+
+const GAP = 6;
+
+// SVG text cannot be measured before it is drawn. East Asian characters are square.
+const widthOf = (text) => sum([...text].map((char) => (char >= "\u2e80" ? 11 : 6.2)));
+
+const collide = (labels) =>
+    labels.some(
+        (label, n) =>
+            n && label.x - labels[n - 1].x < label.half + labels[n - 1].half + GAP
+    );
+
+/** Labels `{ at, label }` ticks under the plot, thinning them out evenly until they fit. */
+const XAxis = ({ plot, ticks, grid }) => {
+    const all = ticks.map(({ at, label }) => {
+        const half = widthOf(label) / 2;
+        return { at, label, half, x: clamp(at, half, plot.width - half) };
+    });
+    let shown = all;
+    for (let step = 2; collide(shown); step++)
+        shown = all.filter((_, n) => n % step === 0);
+
+    const marks = shown.map(
+        ({ at }) => `M${at} ${grid ? plot.top : plot.bottom}V${plot.bottom + 4}`
+    );
+    return (
+        <>
+            <Path
+                d={`M${plot.left} ${plot.bottom}H${plot.right}${marks.join("")}`}
+                stroke={colors.line}
+            />
+            {shown.map(({ at, x, label }) => (
+                <ChartLabel key={at} x={x} y={plot.bottom + 18}>
+                    {label}
+                </ChartLabel>
+            ))}
+        </>
+    );
+};
+
+export default XAxis;

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+
+import { loadHistory } from "@/state/actions/nightActions";
+import { selectHistoryStatus } from "@/state/selectors/nightSelectors";
+
+import Button from "./Button";
+import EmptyState from "./EmptyState";
+import Spinner from "./Spinner";
+
+/** Holds figures back until every night is read, since part of them would mislead. */
+const HistoryGate = ({ children }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const status = useSelector(selectHistoryStatus);
+
+    if (status === "ready") return children;
+    if (status === "loading") return <Spinner />;
+    return (
+        <EmptyState
+            icon="warning-outline"
+            title={t("common.historyFailed.title")}
+            body={t("common.historyFailed.body")}
+        >
+            <Button
+                title={t("common.actions.retry")}
+                onPress={() => dispatch(loadHistory())}
+            />
+        </EmptyState>
+    );
+};
+
+export default HistoryGate;

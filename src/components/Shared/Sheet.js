@@ -1,0 +1,72 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+
+import { colors, column, radius, space } from "@/theme";
+
+import Group from "./Group";
+import IconButton from "./IconButton";
+import Text from "./Text";
+import Toast from "./Toast";
+
+const Sheet = ({ visible, title, onClose, children }) => {
+    const { t } = useTranslation();
+    const { top, bottom } = useSafeAreaInsets();
+    // A modal would cover Snooze and Stop.
+    const ringing = useSelector((state) => Boolean(state.ring?.active));
+
+    if (!visible || ringing) return null;
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={title}
+            onRequestClose={onClose}
+        >
+            <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+                <View
+                    style={[styles.outside, { minHeight: top + space.xl }]}
+                    onStartShouldSetResponder={() => true}
+                    onResponderRelease={onClose}
+                />
+                <View style={[styles.sheet, { paddingBottom: bottom }]}>
+                    <Group row spread style={styles.header}>
+                        <Text variant="heading" role="heading" aria-level={2}>
+                            {title}
+                        </Text>
+                        <IconButton
+                            icon="close"
+                            label={t("common.actions.close")}
+                            onPress={onClose}
+                        />
+                    </Group>
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}
+                    >
+                        {children}
+                    </ScrollView>
+                </View>
+                <Toast />
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+};
+
+const styles = StyleSheet.create({
+    scrim: { flex: 1, backgroundColor: colors.scrim },
+    outside: { flexGrow: 1 },
+    sheet: {
+        ...column,
+        flexShrink: 1,
+        borderTopLeftRadius: radius.pane,
+        borderTopRightRadius: radius.pane,
+        backgroundColor: colors.sheet
+    },
+    header: { paddingLeft: space.l, paddingRight: space.s, paddingTop: space.m },
+    content: { gap: space.m, padding: space.l, paddingTop: space.s }
+});
+
+export default Sheet;

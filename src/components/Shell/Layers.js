@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import Toast from "@/components/Shared/Toast";
+
+import Boundary from "./Boundary";
+import Failure from "./Failure";
+
+/** The ringing screen lies outside the navigator, so no page can hide or break it. */
+const Layers = ({ children }) => {
+    const ringing = useSelector((state) => Boolean(state.ring?.active));
+    return (
+        <>
+            <View aria-hidden={ringing} style={[styles.pages, ringing && styles.covered]}>
+                <Boundary fallback={Failure}>{children}</Boundary>
+            </View>
+            <Toast />
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    pages: { flex: 1 },
+    covered: { visibility: "hidden" }
+});
+
+export default Layers;

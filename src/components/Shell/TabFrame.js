@@ -1,0 +1,33 @@
+import { Redirect } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+
+import Banners from "./Banners";
+import TabBar from "./TabBar";
+import TabScene from "./TabScene";
+
+const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: "transparent" } };
+
+const renderBar = (props) => <TabBar {...props} />;
+const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
+
+const TabFrame = () => {
+    const { top } = useSafeAreaInsets();
+    const onboarded = useSelector((state) => state.settings.onboarded);
+    const nightIsOpen = useSelector((state) => Boolean(state.session));
+
+    if (!onboarded) return <Redirect href="/onboarding" />;
+    if (nightIsOpen) return <Redirect href="/night" />;
+    return (
+        <View style={[styles.frame, { paddingTop: top }]}>
+            <Banners />
+            <Tabs screenOptions={OPTIONS} screenLayout={renderScene} tabBar={renderBar} />
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });
+
+export default TabFrame;
