@@ -1,8 +1,9 @@
 import { startDeviceWatch } from "./deviceWatch";
 import { startLanguageWatch } from "./languageWatch";
 import { startToastTimer } from "./toastTimer";
+import { startTravelWatch } from "./travel";
 
-const PARTS = [startLanguageWatch, startDeviceWatch, startToastTimer];
+const PARTS = [startLanguageWatch, startDeviceWatch, startTravelWatch, startToastTimer];
 
 /** Starts what runs whichever screen shows, and returns the function that stops it. */
 export const startRuntime = (context) => {

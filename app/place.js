@@ -1,0 +1,5 @@
+import PlaceScreen from "@/components/Place/PlaceScreen";
+
+export default function Route() {
+    return <PlaceScreen />;
+}

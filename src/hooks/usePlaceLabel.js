@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { selectSettings } from "@/state/selectors/settingsSelectors";
+
+import { useFormat } from "./useFormat";
+
+/** The place in words, as `{ name, source }`, or null before one is chosen. */
+export const usePlaceLabel = () => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const { lat, lon, placeName, locationSource } = useSelector(selectSettings);
+    if (lat === null || lon === null) return null;
+
+    const source = t(`place.sources.${locationSource}`);
+    if (!placeName) {
+        const degrees = { lat: format.number(lat, 2), lon: format.number(lon, 2) };
+        return { name: t("place.degrees", degrees), source };
+    }
+    const near = locationSource === "gps";
+    return { name: near ? t("place.near", { city: placeName }) : placeName, source };
+};
