@@ -41,6 +41,9 @@ export const Session = v.object({
     // Solar midnight ± 4 h stood in for the solar night.
     solarNightFallback: flag(false),
 
+    // When the battery ran low and the sensors were stopped.
+    lowBatteryAt: orNull(instant),
+
     micUsed: flag(false),
     // Every event, clipped or not; null when nothing listened for them.
     sounds: orNull(
@@ -74,6 +77,9 @@ export const Night = v.object({
     ...Session.entries,
     state: v.picklist(["done", "aborted"]),
     end: instant,
+    // What ended a tracked night: Stop on its alarm, Stop tracking, an alarm that nobody
+    // answered, the app being killed, or a whole day passing.
+    endedBy: orNull(v.picklist(["alarm", "user", "missed", "killed", "timeout"])),
     // Time asleep as another app measured it.
     reportedAsleepMin: orNull(whole(0)),
     note: v.optional(v.pipe(v.string(), v.maxLength(NOTE_MAX)), ""),

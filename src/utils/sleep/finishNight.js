@@ -1,0 +1,71 @@
+import * as v from "valibot";
+
+import { scoreNight } from "@/utils/energy/scores";
+import { Night } from "@/utils/model/night";
+import { range } from "@/utils/numbers";
+import { solarNightFor } from "@/utils/sun/solarNight";
+import { MINUTE, toIso, toMs } from "@/utils/time/units";
+
+import { EPOCHS_MAX, packMinutes, unpackMinutes } from "./epochCodec";
+import { estimateStages, summariseStages } from "./stages";
+
+const solarFields = ({ lat = null, lon = null }, start, end) => {
+    if (lat === null || lon === null) return {};
+    const solar = solarNightFor({ lat, lon }, start, end);
+    return {
+        solarNightStart: toIso(solar.start),
+        solarNightEnd: toIso(solar.end),
+        solarNightFallback: solar.fallback
+    };
+};
+
+const stageEpochs = (packed, { start, durationMin, firstRingAt }) => {
+    const minutes = unpackMinutes(packed);
+    const origin = toMs(packed.start);
+    const first = Math.round((start - origin) / MINUTE);
+    const { staging, stages } = estimateStages(
+        range(first, first + Math.min(durationMin, EPOCHS_MAX)).map(
+            (index) => minutes[index]?.motion ?? null
+        )
+    );
+    const stageOf = (index) => stages[index - first] ?? null;
+    minutes.forEach((minute, index) => (minute.stage = stageOf(index)));
+    const epochs = packMinutes(packed.start, minutes);
+    if (staging !== "staged") return { epochs, figures: { staging } };
+
+    const figures = summariseStages(stages);
+    return {
+        epochs,
+        figures: {
+            ...figures,
+            staging,
+            asleepMin: durationMin - figures.stageMinutes.awake,
+            stageAtAlarm: firstRingAt
+                ? stageOf(Math.floor((toMs(firstRingAt) - origin) / MINUTE) - 1)
+                : null
+        }
+    };
+};
+
+/**
+ * Makes or remakes a Night: stages, summary, solar night and scores. Epochs go in and come
+ * out packed, or null. Those outside the night's times are kept, unstaged, so that a later
+ * correction can take them back in.
+ */
+export const finishNight = (fields, packed = null) => {
+    const start = toMs(fields.start);
+    const end = toMs(fields.end);
+    if (!(end >= start)) throw new RangeError("A night cannot end before it starts");
+    const durationMin = Math.round((end - start) / MINUTE);
+    const { epochs, figures } = packed
+        ? stageEpochs(packed, { start, durationMin, firstRingAt: fields.firstRingAt })
+        : { epochs: null, figures: { staging: "none" } };
+
+    const night = v.parse(Night, {
+        ...fields,
+        ...solarFields(fields, start, end),
+        summary: { sessionId: fields.id, durationMin, ...figures }
+    });
+    Object.assign(night.summary, scoreNight(night));
+    return { night, epochs };
+};
