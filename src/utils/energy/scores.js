@@ -1,6 +1,6 @@
 import { sleptMin } from "@/utils/sleep/sleepDays";
 import { overlapOf } from "@/utils/sun/solarNight";
-import { toMs } from "@/utils/time/units";
+import { MINUTE, toMs } from "@/utils/time/units";
 
 export const FULL_RECOVERY_MIN = 480;
 const DURATION_POINTS = 60;
@@ -19,12 +19,22 @@ export const solarWindowOf = ({ solarNightStart, solarNightEnd }) =>
         ? { start: toMs(solarNightStart), end: toMs(solarNightEnd) }
         : null;
 
-const alignmentOf = (night) => {
+/**
+ * The share of the time in bed that fell inside the solar night, or null without a place.
+ * `cap` is the most that a sleep this long could score: below 100 on short summer nights.
+ */
+export const alignmentOf = (night) => {
     const sleep = sleepWindowOf(night);
     const solar = solarWindowOf(night);
     if (!solar || sleep.end <= sleep.start) return null;
+    const percent = (span) => Math.round((100 * span) / (sleep.end - sleep.start));
     const shared = Math.max(0, overlapOf(sleep, solar));
-    return Math.round((100 * shared) / (sleep.end - sleep.start));
+    return {
+        score: percent(shared),
+        cap: Math.min(100, percent(solar.end - solar.start)),
+        sharedMin: Math.round(shared / MINUTE),
+        solarMin: Math.round((solar.end - solar.start) / MINUTE)
+    };
 };
 
 /** Points lost to a short sleep, and to awakenings. Without stages, duration decides all. */
@@ -50,7 +60,7 @@ export const scoreNight = (night) => {
     const recovery = recoveryCosts(night);
     const wake = wakeCosts(night);
     return {
-        alignment: alignmentOf(night),
+        alignment: alignmentOf(night)?.score ?? null,
         recovery: 100 - recovery.duration - recovery.awakenings,
         wakeQuality: night.actualWake ? 100 - wake.snoozes - wake.deep : null
     };
