@@ -1,0 +1,68 @@
+import * as v from "valibot";
+
+import { createTurns } from "@/utils/inTurn";
+import { SoundLog } from "@/utils/model/clip";
+import { CLIP_FOLDER, describeClipFiles } from "@/utils/sound/clipFiles";
+import { withoutFiles } from "@/utils/sound/clipLog";
+
+import { selectHistoryStatus, selectNight } from "../selectors/nightSelectors";
+import { clipsKey } from "../storage/keys";
+import { toastShown } from "./toastActions";
+
+const turns = new WeakMap();
+
+/** Until the history is loaded, no night is known to be gone. */
+const isGone = (state, sessionId) =>
+    state.session?.id !== sessionId &&
+    selectHistoryStatus(state) === "ready" &&
+    !selectNight(state, sessionId);
+
+/**
+ * Stores `change(log)`, one change at a time, and resolves to it. If the night has been
+ * deleted meanwhile, nothing is written and the result is null.
+ */
+export const changeSoundLog =
+    (sessionId, change) =>
+    (dispatch, getState, { vault }) => {
+        if (!turns.has(vault)) turns.set(vault, createTurns());
+        return turns.get(vault)(async () => {
+            const stored = await vault.read(clipsKey(sessionId), SoundLog);
+            if (isGone(getState(), sessionId)) return null;
+            const log = change(stored ?? v.parse(SoundLog, {}));
+            vault.write(clipsKey(sessionId), log);
+            return log;
+        });
+    };
+
+/** `{ fileUri, bytes, at, sessionId }` for each clip on disk, oldest first. */
+export const listClipFiles =
+    () =>
+    async (dispatch, getState, { files }) =>
+        describeClipFiles(await files.list(CLIP_FOLDER));
+
+/** Takes `{ fileUri, sessionId }`s. Audio goes before its record, so none is left unlisted. */
+export const removeClips =
+    (clips) =>
+    async (dispatch, getState, { files }) => {
+        const byNight = new Map(clips.map(({ sessionId }) => [sessionId, []]));
+        clips.forEach(({ sessionId, fileUri }) => byNight.get(sessionId).push(fileUri));
+
+        for (const [id, fileUris] of byNight) {
+            await Promise.all(fileUris.map((fileUri) => files.remove(fileUri)));
+            if (id)
+                await dispatch(
+                    changeSoundLog(id, (log) => withoutFiles(log, id, fileUris))
+                );
+        }
+    };
+
+const sayingIfItFails = (thunk) => (dispatch) =>
+    dispatch(thunk).catch(() => dispatch(toastShown("sounds.deleteFailed")));
+
+export const deleteClip = (clip) => sayingIfItFails(removeClips([clip]));
+
+/** Nights keep their totals and timeline marks. */
+export const deleteAllClips = () =>
+    sayingIfItFails(async (dispatch) =>
+        dispatch(removeClips(await dispatch(listClipFiles())))
+    );
