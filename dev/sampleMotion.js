@@ -13,7 +13,7 @@ export const sleeperMotion = (length, random, restlessness = 1) => {
         const isDeep = phase > 0.15 && phase < 0.72 - (0.45 * minute) / length;
         if (!isDeep && random() < 0.007 * restlessness) awakeMin = within(4, 11);
         if (!isDeep && random() < 0.12 * restlessness) turningMin = within(1, 3);
-        if (awakeMin-- > 0 || minute >= length - 3) return within(0.45, 0.85);
+        if (awakeMin-- > 0 || minute === length - 1) return within(0.45, 0.85);
         return turningMin-- > 0 ? within(0.12, 0.42) : within(0, 0.02);
     });
 };

@@ -26,6 +26,9 @@ export const Session = v.object({
     state: v.picklist(["winding", "tracking", "ringing", "done", "aborted"]),
     start: instant,
     end: orNull(instant),
+    // What ended a tracked night: Stop on its alarm, Stop tracking, an alarm that nobody
+    // answered, the app being killed, or a whole day passing.
+    endedBy: orNull(v.picklist(["alarm", "user", "missed", "killed", "timeout"])),
     zone,
     lat: orNull(latitude),
     lon: orNull(longitude),
@@ -41,7 +44,7 @@ export const Session = v.object({
     // Solar midnight ± 4 h stood in for the solar night.
     solarNightFallback: flag(false),
 
-    // When the battery ran low and the sensors were stopped.
+    // When the battery first ran low and the sensors were stopped.
     lowBatteryAt: orNull(instant),
 
     micUsed: flag(false),
@@ -55,6 +58,9 @@ export const Session = v.object({
         })
     )
 });
+
+/** The Session in progress. It has an `end` only for the moment that it takes to file it. */
+export const OpenSession = v.object({ ...Session.entries, savingBattery: flag(false) });
 
 export const NightSummary = v.object({
     sessionId: id,
@@ -77,9 +83,6 @@ export const Night = v.object({
     ...Session.entries,
     state: v.picklist(["done", "aborted"]),
     end: instant,
-    // What ended a tracked night: Stop on its alarm, Stop tracking, an alarm that nobody
-    // answered, the app being killed, or a whole day passing.
-    endedBy: orNull(v.picklist(["alarm", "user", "missed", "killed", "timeout"])),
     // Time asleep as another app measured it.
     reportedAsleepMin: orNull(whole(0)),
     note: v.optional(v.pipe(v.string(), v.maxLength(NOTE_MAX)), ""),

@@ -50,6 +50,9 @@ const unpackMinute = (digits) => {
 
 export const countEpochs = (packed) => packed.minutes.length / DIGITS;
 
+/** The instant at which the last epoch ends. */
+export const endOfEpochs = (packed) => toMs(packed.start) + countEpochs(packed) * MINUTE;
+
 /** Packs consecutive minutes of `{ motion, noiseDb, stage }`, the first at `start`. */
 export const packMinutes = (start, minutes) => ({
     start,
