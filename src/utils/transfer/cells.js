@@ -1,0 +1,24 @@
+import { HOUR, MINUTE } from "@/utils/time/units";
+
+const GROUPED = /^-?\d{1,3}([.,])\d{3}(?:(?:\1\d{3})+|(?:\1\d{3})*(?!\1)[.,]\d+)$/;
+const PLAIN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+
+/** A number with either decimal mark, grouped or not. Null for anything else. */
+export const readNumber = (cell) => {
+    const text = cell.replace(/[\s'’]/g, "").replace(/^−|^\((.*)\)$/, "-$1");
+    const [, groupMark] = GROUPED.exec(text) ?? [];
+    const plain = (groupMark ? text.split(groupMark).join("") : text).replace(",", ".");
+    return PLAIN.test(plain) ? Number(plain) : null;
+};
+
+/** Whole seconds or minutes, where "1,200" is twelve hundred. Null if negative. */
+export const readCount = (cell) => {
+    const count = readNumber(cell.replace(/^(\d\d?),(\d{3})$/, "$1$2"));
+    return count === null || count < 0 ? null : Math.round(count);
+};
+
+/** A length written as "9:14", in milliseconds. */
+export const readLength = (cell) => {
+    const [, hours, minutes] = /^(\d+):(\d\d)/.exec(cell) ?? [];
+    return hours ? hours * HOUR + minutes * MINUTE : null;
+};

@@ -1,0 +1,59 @@
+import { strToU8 } from "fflate";
+import Papa from "papaparse";
+
+import { dayToDate } from "@/utils/time/calendar";
+import { toMs } from "@/utils/time/units";
+import { localDay } from "@/utils/time/zone";
+
+import { eachInSlices } from "../slices";
+import { COLUMNS } from "./eastsillColumns";
+
+// An apostrophe in front keeps such a cell text. One that the user typed gets another, so
+// that taking one off again is always right.
+const FORMULA = /^'*[=+\-@＝＋－＠]/;
+// Without it, Excel reads the file in a legacy code page.
+const BYTE_ORDER_MARK = "\uFEFF";
+
+const toLine = (cells) => `${Papa.unparse([cells], { escapeFormulae: FORMULA })}\r\n`;
+
+const unguard = (cell) => (FORMULA.test(cell) ? cell.replace(/^'/, "") : cell);
+
+const toCells = (night) => {
+    const values = {
+        ...night,
+        date: dayToDate(localDay(toMs(night.end), night.zone)),
+        stageMinutes: night.summary.stageMinutes
+    };
+    return COLUMNS.map(({ group, field, write }) => {
+        const value = (group ? values[group] : values)?.[field] ?? null;
+        return value === null ? "" : write(value, night.zone);
+    });
+};
+
+/** The nights as a spreadsheet, a row each. */
+export const writeCsv = async (nights, onProgress) => {
+    const lines = [BYTE_ORDER_MARK, toLine(COLUMNS.map(({ title }) => title))];
+    await eachInSlices(nights, (night) => lines.push(toLine(toCells(night))), onProgress);
+    return strToU8(lines.join(""));
+};
+
+// The others are read as in every format.
+const OWN_COLUMNS = COLUMNS.filter(
+    ({ field }) => !["date", "start", "end", "zone"].includes(field)
+);
+
+export const eastsill = {
+    name: "Eastsill",
+    columns: Object.fromEntries(COLUMNS.map(({ field, title }) => [field, [title]])),
+    marks: ["Time in bed (min)", "Night id"],
+    read: (row) => {
+        const values = {};
+        for (const { group, field, read } of OWN_COLUMNS) {
+            if (!row[field]) continue;
+            (group ? (values[group] ??= {}) : values)[field] = read(unguard(row[field]));
+        }
+        const { id, note, tags, summary, stageMinutes, ...fields } = values;
+        const own = { ...fields, summary: { ...summary, stageMinutes } };
+        return { id, zone: row.zone, note, tags, own };
+    }
+};

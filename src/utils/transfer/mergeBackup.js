@@ -1,0 +1,85 @@
+import { DEFAULT_TONE, TONE_IDS } from "@/utils/model/alarm";
+import { dateToDay } from "@/utils/time/calendar";
+import { toMs } from "@/utils/time/units";
+import { instantAt, localDay, localMinute } from "@/utils/time/zone";
+
+import { indexNights } from "./nightIndex";
+
+const newRecords = (records, nights) => {
+    const stored = indexNights(nights);
+    const byId = new Map(records.map((record) => [record.night.id, record]));
+    return [...byId.values()].filter(({ night }) => {
+        const span = { start: toMs(night.start), end: toMs(night.end) };
+        return !(
+            stored.hasId(night.id) ||
+            stored.hasStart(span) ||
+            stored.overlaps(span)
+        );
+    });
+};
+
+/** A night that came by spreadsheet first gets its minutes back. */
+const missingEpochs = (records, { nights, idsWithEpochs }) => {
+    const epochsById = new Map(records.map(({ night, epochs }) => [night.id, epochs]));
+    return nights
+        .filter(({ id }) => !idsWithEpochs.has(id) && epochsById.get(id))
+        .map((night) => ({ night, epochs: epochsById.get(night.id) }));
+};
+
+const newAlarms = (alarms, own) => {
+    const likeness = ({ hour, minute, repeatDays, label }) =>
+        JSON.stringify([hour, minute, [...repeatDays].sort(), label]);
+    const known = new Set(own.flatMap((alarm) => [alarm.id, likeness(alarm)]));
+    const byId = new Map(alarms.map((alarm) => [alarm.id, alarm]));
+    return [...byId.values()].filter(
+        (alarm) => !known.has(alarm.id) && !known.has(likeness(alarm))
+    );
+};
+
+/** Whether the one morning that an alarm was on for at backup time has gone by. */
+const hasLapsed = (alarm, backup, phone) => {
+    if (!alarm.enabled || alarm.repeatDays.length) return false;
+    const madeAt = toMs(backup.createdAt);
+    const minute = alarm.hour * 60 + alarm.minute;
+    const isNextDay = minute <= localMinute(madeAt, backup.zone);
+    const day = localDay(madeAt, backup.zone) + (isNextDay ? 1 : 0);
+    return instantAt(day, minute, phone.zone) <= phone.now;
+};
+
+/**
+ * What a restore would do to a `phone`: the `records` to store, the `alarms` to add, the
+ * `settings` on offer, and what the user should hear first. The phone's own nights and
+ * alarms always win.
+ */
+export const mergeBackup = (backup, phone) => {
+    const playable = new Set([...TONE_IDS, ...phone.sounds.map((sound) => sound.id)]);
+    const orDefault = (soundId) => (playable.has(soundId) ? soundId : DEFAULT_TONE);
+    const records = newRecords(backup.records, phone.nights);
+    const alarms = newAlarms(backup.alarms, phone.alarms);
+    const lapsed = new Set(alarms.filter((alarm) => hasLapsed(alarm, backup, phone)));
+    const { sunriseEnabled, sunriseSoundId, pausedUntil } = backup.settings;
+    const startsPause =
+        pausedUntil !== phone.settings.pausedUntil &&
+        dateToDay(pausedUntil) > localDay(phone.now, phone.zone);
+
+    return {
+        records: [...records, ...missingEpochs(backup.records, phone)],
+        alarms: alarms.map((alarm) => ({
+            ...alarm,
+            enabled: alarm.enabled && !lapsed.has(alarm),
+            soundId: orDefault(alarm.soundId)
+        })),
+        settings: {
+            ...backup.settings,
+            sunriseSoundId: orDefault(sunriseSoundId),
+            onboarded: phone.settings.onboarded || backup.settings.onboarded
+        },
+        newNights: records.length,
+        lapsedAlarms: lapsed.size,
+        losesTrack: [sunriseSoundId, ...alarms.map((alarm) => alarm.soundId)].some(
+            (soundId) => !playable.has(soundId)
+        ),
+        stopsSunrise: phone.settings.sunriseEnabled && !sunriseEnabled,
+        pausesUntil: startsPause ? dateToDay(pausedUntil) : null
+    };
+};

@@ -1,0 +1,75 @@
+import * as v from "valibot";
+
+import { NOTE_MAX, Night, TAG_MAX } from "@/utils/model/night";
+import { finishNight } from "@/utils/sleep/finishNight";
+import { offeredTags } from "@/utils/sleep/tags";
+import { DAY, MINUTE, SECOND, toIso } from "@/utils/time/units";
+import { offsetAt } from "@/utils/time/zone";
+
+import { Refusal, quoted } from "./refusal";
+
+const BUILT_IN_TAGS = offeredTags([]);
+
+const asBuiltIn = (tag) => BUILT_IN_TAGS.find((own) => own === tag.toLowerCase()) ?? tag;
+
+/** A night slept abroad, or left running for days, is not held against the sun at home. */
+const placeOf = ({ start, end, zone }, { settings, zone: deviceZone }) => {
+    const atHome = [deviceZone, settings.placeZone ?? deviceZone].some(
+        (home) => offsetAt(start, home) === offsetAt(start, zone)
+    );
+    return atHome && end - start < 2 * DAY
+        ? { lat: settings.lat, lon: settings.lon }
+        : {};
+};
+
+/** A tag that is too long to be one goes into the note. */
+const wordsOf = ({ note = "", tags = [] }) => {
+    const unique = [...new Set(tags.map(asBuiltIn))].filter(Boolean);
+    const long = unique.filter((tag) => tag.length > TAG_MAX);
+    return {
+        note: [note, ...long].join("\n").trim(),
+        tags: unique.filter((tag) => tag.length <= TAG_MAX)
+    };
+};
+
+const measuresOf = ({ asleepMin = null, awakeMin, snoreSec = null }, { start, end }) => {
+    const inBedMin = Math.round((end - start) / MINUTE);
+    const reported = awakeMin ? Math.max(0, inBedMin - awakeMin) : asleepMin;
+    const listened = snoreSec !== null && snoreSec * SECOND <= end - start;
+    return {
+        reportedAsleepMin: reported === null ? null : Math.min(reported, inBedMin),
+        sounds: listened ? { snoreSec } : null
+    };
+};
+
+/** Eastsill's own figures come back as exported, unless the times were edited since. */
+const withOwnFields = (night, { summary, ...fields }) => {
+    const isIntact = Math.abs(summary.durationMin - night.summary.durationMin) <= 1;
+    const own = isIntact
+        ? { ...fields, summary: { ...night.summary, ...summary } }
+        : { kind: fields.kind };
+    const result = v.safeParse(Night, { ...night, ...own });
+    if (result.success) return result.output;
+    throw new Refusal("badValue", quoted(String(result.issues[0].input ?? "")));
+};
+
+/** A record as `{ night, isShortened }`. Other apps' nights get no stages. */
+export const recordToNight = (record, { id, span }, phone) => {
+    const { note, tags } = wordsOf(record);
+    const { night } = finishNight({
+        id,
+        origin: "imported",
+        state: "done",
+        start: toIso(span.start),
+        end: toIso(span.end),
+        zone: span.zone,
+        note: note.slice(0, NOTE_MAX),
+        tags,
+        ...placeOf(span, phone),
+        ...measuresOf(record, span)
+    });
+    return {
+        night: record.own ? withOwnFields(night, record.own) : night,
+        isShortened: note.length > NOTE_MAX
+    };
+};
