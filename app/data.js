@@ -1,0 +1,5 @@
+import TransferScreen from "@/components/Transfer/TransferScreen";
+
+export default function Route() {
+    return <TransferScreen />;
+}
