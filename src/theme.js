@@ -19,6 +19,10 @@ export const colors = {
     black: "#000000",
     ember: "#B3742B",
 
+    sleep: "#A9CBFF",
+    solarNight: "#4A4FB5",
+    sunset: "#F59BB4",
+
     stages: { awake: "#FFC46B", rem: "#D5A6F5", light: "#8FBAFF", deep: "#6079F2" }
 };
 
