@@ -1,9 +1,18 @@
 import { startDeviceWatch } from "./deviceWatch";
 import { startLanguageWatch } from "./languageWatch";
+import { startReplanner } from "./replanner";
+import { startRinger } from "./ringer";
 import { startToastTimer } from "./toastTimer";
 import { startTravelWatch } from "./travel";
 
-const PARTS = [startLanguageWatch, startDeviceWatch, startTravelWatch, startToastTimer];
+const PARTS = [
+    startLanguageWatch,
+    startDeviceWatch,
+    startRinger,
+    startReplanner,
+    startTravelWatch,
+    startToastTimer
+];
 
 /** Starts what runs whichever screen shows, and returns the function that stops it. */
 export const startRuntime = (context) => {

@@ -1,17 +1,23 @@
 import { combineReducers } from "@reduxjs/toolkit";
 
 import { dataErased, slicesLoaded } from "../actions/storageActions";
+import { alarmsReducer } from "./alarmsReducer";
 import { deviceReducer } from "./deviceReducer";
 import { entitlementReducer } from "./entitlementReducer";
 import { nightsReducer } from "./nightsReducer";
+import { planFailedReducer } from "./planFailedReducer";
+import { ringReducer } from "./ringReducer";
 import { settingsReducer } from "./settingsReducer";
 import { toastReducer } from "./toastReducer";
 import { unreadableReducer } from "./unreadableReducer";
 
 const combined = combineReducers({
+    alarms: alarmsReducer,
     device: deviceReducer,
     entitlement: entitlementReducer,
     nights: nightsReducer,
+    planFailed: planFailedReducer,
+    ring: ringReducer,
     settings: settingsReducer,
     toast: toastReducer,
     unreadable: unreadableReducer

@@ -10,11 +10,14 @@ export const DEFAULT_TONE = "daybreak";
 export const SOFT_TONE = "chimes";
 export const WIND_DOWN_TONE = "drift";
 
+/** Whether an occurrence's source is the id of a classic alarm. */
+export const isClassic = (source) => !["sunrise", "nap", "test"].includes(source);
+
 export const snoozeMin = v.optional(v.picklist(SNOOZE_CHOICES), 9);
 export const soundId = v.optional(id, DEFAULT_TONE);
 
 export const Alarm = v.object({
-    id,
+    id: v.pipe(id, v.check(isClassic, "This id is reserved")),
     kind: v.optional(v.literal("classic"), "classic"),
     hour: v.optional(whole(0, 23), 7),
     minute: v.optional(whole(0, 59), 0),

@@ -1,0 +1,81 @@
+import {
+    answerNotification,
+    receiveNotification
+} from "@/state/actions/notificationActions";
+import { giveUpRing } from "@/state/actions/ringActions";
+import { selectActiveRing } from "@/state/selectors/alarmSelectors";
+import { isTooOld } from "@/utils/alarms/occurrence";
+import { ringCycle } from "@/utils/alarms/ringCycle";
+import { SECOND } from "@/utils/time/units";
+
+import { startAlarmClock } from "./alarmClock";
+import { followState } from "./followState";
+import { createRingSound } from "./ringSound";
+
+const RISE_STEP = SECOND;
+const CHECK_EVERY = 5 * SECOND;
+
+/** Rings in the app: by its own clock, for a notification, and at a cold start. */
+export const startRinger = (context) => {
+    const {
+        store,
+        services: { clock, scheduler },
+        listen
+    } = context;
+    const sound = createRingSound(context);
+    let cancelTimer = () => {};
+    let isLive = false;
+    let isStopped = false;
+
+    const follow = () => {
+        cancelTimer();
+        if (!isLive) return;
+        const { active } = store.getState().ring;
+        if (!active) return sound.hush();
+
+        const { soundId, gradual } = active.occurrence;
+        const { phase, left, volume } = ringCycle(clock.now() - active.startedAt);
+        if (phase === "over") return store.dispatch(giveUpRing());
+        if (phase === "ringing") sound.ring(soundId, gradual ? volume : 1);
+        else sound.hush();
+        cancelTimer = clock.after(
+            Math.min(left, volume < 1 ? RISE_STEP : CHECK_EVERY),
+            follow
+        );
+    };
+
+    const onRingChange = () => {
+        follow();
+        if (!selectActiveRing(store.getState()))
+            scheduler.dismissAlarms().catch(() => {});
+    };
+
+    const answer = (response) => store.dispatch(answerNotification(response));
+
+    // Someone who pressed Stop on the lock screen should not hear the ring start again.
+    const launch = async () => {
+        const response = await scheduler.takeLaunchResponse().catch(() => null);
+        if (isStopped) return;
+        if (response) answer(response);
+        isLive = true;
+        follow();
+    };
+
+    const leftOver = selectActiveRing(store.getState());
+    if (leftOver && isTooOld(leftOver, clock.now())) store.dispatch(giveUpRing());
+
+    const stops = [
+        followState(listen, [(state) => state.ring.active], onRingChange),
+        startAlarmClock(context),
+        scheduler.onDue((payload) => store.dispatch(receiveNotification(payload))),
+        scheduler.onResponse(answer)
+    ];
+    launch();
+
+    return () => {
+        isStopped = true;
+        stops.forEach((stop) => stop());
+        cancelTimer();
+        sound.hush();
+    };
+};

@@ -1,0 +1,95 @@
+import { clamp, range } from "@/utils/numbers";
+import { sunDay } from "@/utils/sun/sunDay";
+import { dateToDay } from "@/utils/time/calendar";
+import { DAY, MINUTE } from "@/utils/time/units";
+import { instantAt, offsetAt } from "@/utils/time/zone";
+
+const SEARCH_DAYS = 366;
+const LAST_RESORT_MIN = 7 * 60;
+
+// Far enough ahead that every zone is on its standing rules.
+const SAMPLE_WEEKS = range(0, 52).map(
+    (week) => (dateToDay("2037-01-03") + week * 7) * DAY
+);
+
+/** Whether the device has left the clocks under which the place was chosen. */
+export const isAway = ({ homeZone }, zone) =>
+    homeZone !== null &&
+    homeZone !== zone &&
+    SAMPLE_WEEKS.some((ms) => offsetAt(ms, homeZone) !== offsetAt(ms, zone));
+
+const toNearestMinute = (ms) => Math.round(ms / MINUTE) * MINUTE;
+
+// Below 0 or past 1440 when the instant falls on a neighbouring date.
+const clockMinuteOn = (day, ms, zone) => (ms + offsetAt(ms, zone) - day * DAY) / MINUTE;
+
+const searchBack = (place, day, zone) => {
+    const rises = (on) => sunDay(place, on, zone).sunrise !== null;
+    // A season of sunrises lasts about five days for each degree from the pole, so this
+    // stride cannot step over one.
+    const stride = clamp(Math.floor((90 - Math.abs(place.lat)) * 3), 1, 12);
+    for (let found = day - 1; found >= day - SEARCH_DAYS; found -= stride) {
+        if (!rises(found)) continue;
+        while (rises(found + 1)) found++;
+        return found;
+    }
+    return null;
+};
+
+// Days are asked for in runs, and each day of a polar season has the same answer.
+let lastSearch = {};
+
+const lastDayWithSunrise = (place, day, zone) => {
+    const key = `${place.lat} ${place.lon} ${zone}`;
+    const follows = lastSearch.key === key && lastSearch.day === day - 1;
+    const found = follows ? lastSearch.found : searchBack(place, day, zone);
+    lastSearch = { key, day, found };
+    return found !== null && day - found <= SEARCH_DAYS ? found : null;
+};
+
+const borrowedSunrise = (place, day, zone) => {
+    const last = lastDayWithSunrise(place, day, zone);
+    if (last === null) return instantAt(day, LAST_RESORT_MIN, zone);
+    const sunrise = toNearestMinute(sunDay(place, last, zone).sunrise);
+    return instantAt(day, clockMinuteOn(last, sunrise, zone), zone);
+};
+
+const withinLimits = (at, { wakeEarliestMin, wakeLatestMin }, day, zone) => {
+    const limit = (minute, none) =>
+        minute === null ? none : instantAt(day, minute, zone);
+    // Should the limits cross, "never after" wins: it is what gets someone to work.
+    const held = clamp(
+        at,
+        limit(wakeEarliestMin, -Infinity),
+        limit(wakeLatestMin, Infinity)
+    );
+    return { at: held, limited: held === at ? null : held > at ? "earliest" : "latest" };
+};
+
+/**
+ * When the sunrise alarm rings for a date, or null with no place. `sunrise` is the instant
+ * that it follows, borrowed from the last real one when `noSunrise`.
+ */
+export const sunriseWake = (settings, day, zone) => {
+    const { lat, lon, placeZone, homeZone, sunriseOffsetMin } = settings;
+    if (lat === null || lon === null) return null;
+
+    const home = homeZone ?? zone;
+    const sunZone = placeZone ?? home;
+    const real = sunDay({ lat, lon }, day, sunZone).sunrise;
+    const sunrise =
+        real === null
+            ? borrowedSunrise({ lat, lon }, day, sunZone)
+            : toNearestMinute(real);
+    const wanted = sunrise + sunriseOffsetMin * MINUTE;
+    const { at, limited } = withinLimits(wanted, settings, day, home);
+
+    const keptHomeTime = home !== zone && offsetAt(at, home) !== offsetAt(at, zone);
+    return {
+        at: keptHomeTime ? instantAt(day, clockMinuteOn(day, at, home), zone) : at,
+        sunrise,
+        noSunrise: real === null,
+        limited,
+        keptHomeTime
+    };
+};
