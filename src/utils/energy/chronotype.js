@@ -5,7 +5,7 @@ import { DAY_MIN } from "@/utils/time/units";
 import { midpointsOf } from "./midpoint";
 
 export const CHRONOTYPE_NIGHTS = 5;
-export const CONFIDENT_NIGHTS = 14;
+const CONFIDENT_NIGHTS = 14;
 export const LARK_BEFORE_MIN = 3 * 60;
 export const OWL_AFTER_MIN = 4 * 60 + 30;
 const DAY_START_MIN = 18 * 60;

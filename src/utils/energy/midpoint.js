@@ -17,10 +17,14 @@ export const midpointOf = (night) => {
     return (start + end) / 2;
 };
 
-/** The clock time at the middle of each date's night of 3 h or more, in its own zone. */
-export const midpointsOf = (sleepDays) =>
+/**
+ * The clock time at the middle of each date's night of 3 h or more, in its own zone; of the
+ * `latest` so many only, if given.
+ */
+export const midpointsOf = (sleepDays, latest = Infinity) =>
     sleepDays
         .filter(({ main }) => main.summary.durationMin >= FULL_SLEEP_MIN)
+        .slice(-latest)
         .map(({ main }) => {
             const at = midpointOf(main);
             return wrapMinute((at + offsetAt(at, main.zone)) / MINUTE);

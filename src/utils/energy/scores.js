@@ -2,11 +2,13 @@ import { sleptMin } from "@/utils/sleep/sleepDays";
 import { overlapOf } from "@/utils/sun/solarNight";
 import { MINUTE, toMs } from "@/utils/time/units";
 
-export const FULL_RECOVERY_MIN = 480;
+const FULL_RECOVERY_MIN = 480;
 const DURATION_POINTS = 60;
 const AWAKENING_POINTS = 4;
 const SNOOZE_POINTS = 20;
 const DEEP_WAKE_POINTS = 30;
+
+export const hasPlace = ({ lat, lon }) => lat !== null && lon !== null;
 
 export const sleepWindowOf = (night) => ({
     start: toMs(night.start),

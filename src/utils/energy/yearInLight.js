@@ -7,7 +7,7 @@ import { sunDay } from "@/utils/sun/sunDay";
 import { DAY, DAY_MIN, MINUTE } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";
 
-import { sleepWindowOf } from "./scores";
+import { hasPlace, sleepWindowOf } from "./scores";
 
 // A column runs from noon to noon. Its times count minutes from its date's midnight.
 export const NOON_MIN = DAY_MIN / 2;
@@ -31,7 +31,8 @@ const darknessOn = (day, { place, zone }) => {
     const sunset = evening.sunset ?? evening.noon + polarHalfDay(place, evening.noon);
     const sunrise = morning.sunrise ?? morning.noon - polarHalfDay(place, morning.noon);
     const from = sinceMidnight(sunset, day, zone);
-    return { day, from, to: Math.max(from, sinceMidnight(sunrise, day, zone)) };
+    const to = Math.max(from, sinceMidnight(sunrise, day, zone));
+    return { day, from, to, polar: evening.sunset === null || morning.sunrise === null };
 };
 
 /** A sleep that runs through noon goes on in the next column. */
@@ -51,7 +52,6 @@ const barsOf = (night, day) => {
     return bars;
 };
 
-const hasPlace = ({ main }) => main.lat !== null && main.lon !== null;
 const whereabouts = ({ main }) => ({ place: main, zone: main.zone });
 
 /**
@@ -65,7 +65,7 @@ export const yearInLight = (sleepDays, { firstDay, lastDay, home }) => {
         .flatMap(({ day, sleeps }) => sleeps.flatMap((night) => barsOf(night, day)))
         .filter(({ day }) => day >= firstDay && day <= lastDay);
 
-    const placed = sleepDays.filter(hasPlace);
+    const placed = sleepDays.filter(({ main }) => hasPlace(main));
     if (!home.place && !placed.length)
         return { nights: shown.length, bars, darkness: [] };
     const latest = home.place ? home : whereabouts(placed[placed.length - 1]);

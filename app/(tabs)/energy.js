@@ -1,0 +1,5 @@
+import EnergyScreen from "@/components/Energy/EnergyScreen";
+
+export default function Route() {
+    return <EnergyScreen />;
+}

@@ -1,0 +1,98 @@
+import { useTranslation } from "react-i18next";
+import { Rect } from "react-native-svg";
+
+import Chart from "@/components/Charts/Chart";
+import ChartLabel from "@/components/Charts/ChartLabel";
+import Legend from "@/components/Charts/Legend";
+import XAxis from "@/components/Charts/XAxis";
+import Group from "@/components/Shared/Group";
+import { useFormat } from "@/hooks/useFormat";
+import { colors } from "@/theme";
+import { LARK_BEFORE_MIN, OWL_AFTER_MIN, latenessOf } from "@/utils/energy/chronotype";
+import { linearScale } from "@/utils/numbers";
+import { hoursAround } from "@/utils/time/hoursAround";
+
+import MidpointLane from "./MidpointLane";
+
+const MIDDLE = (LARK_BEFORE_MIN + OWL_AFTER_MIN) / 2;
+const LEAST_REACH = 135;
+
+/** Nights' midpoints on a clock axis from lark to owl, with the chronotype's if known. */
+const LarkOwlScale = ({ midpoints, chronotype }) => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const nights = midpoints.map(latenessOf);
+    const usual = chronotype && latenessOf(chronotype.midpointMin);
+    const hours = hoursAround([
+        ...nights,
+        usual ?? MIDDLE,
+        MIDDLE - LEAST_REACH,
+        MIDDLE + LEAST_REACH
+    ]);
+    const label = t("energy.chronotype.chart", {
+        from: format.clock(Math.min(...nights)),
+        to: format.clock(Math.max(...nights))
+    });
+
+    const draw = (plot) => {
+        const x = linearScale([hours[0], hours.at(-1)], [plot.left, plot.right]);
+        const band = (from, to, fill, opacity) => (
+            <Rect
+                x={x(from) + 1}
+                width={x(to) - x(from) - 2}
+                y={plot.top}
+                height={44}
+                rx={8}
+                fill={fill}
+                opacity={opacity}
+            />
+        );
+        return (
+            <>
+                <ChartLabel anchor="start" x={plot.left + 2} y={12}>
+                    {t("energy.chronotype.types.lark")}
+                </ChartLabel>
+                <ChartLabel anchor="end" x={plot.right - 2} y={12}>
+                    {t("energy.chronotype.types.owl")}
+                </ChartLabel>
+                {band(hours[0], LARK_BEFORE_MIN, colors.accent, 0.25)}
+                {band(LARK_BEFORE_MIN, OWL_AFTER_MIN, colors.sunset, 0.2)}
+                {band(OWL_AFTER_MIN, hours.at(-1), colors.solarNight, 0.55)}
+                <MidpointLane
+                    dots={nights.map(x)}
+                    usual={chronotype && x(usual)}
+                    y={plot.top + 22}
+                    color={colors.sleep}
+                    usualColor={colors.accent}
+                />
+                <XAxis
+                    plot={plot}
+                    ticks={hours.map((hour) => ({
+                        at: x(hour),
+                        label: format.tick(hour)
+                    }))}
+                />
+            </>
+        );
+    };
+
+    const count = chronotype?.nightsUsed;
+    const items = [
+        { color: colors.sleep, label: t("energy.chronotype.recent") },
+        chronotype && {
+            color: colors.accent,
+            label: t("energy.chronotype.median", { count, nights: format.number(count) })
+        }
+    ];
+
+    return (
+        <Group>
+            <Chart label={label} height={92} margin={{ top: 20, left: 14, right: 14 }}>
+                {draw}
+            </Chart>
+            <Legend items={items.filter(Boolean)} />
+        </Group>
+    );
+};
+
+export default LarkOwlScale;

@@ -1,0 +1,93 @@
+import { area, line } from "d3-shape";
+import { G, Path } from "react-native-svg";
+
+import XAxis from "@/components/Charts/XAxis";
+import YAxis from "@/components/Charts/YAxis";
+import { useFormat } from "@/hooks/useFormat";
+import { colors } from "@/theme";
+import { NOON_MIN } from "@/utils/energy/yearInLight";
+import { clamp, linearScale } from "@/utils/numbers";
+import { DAY_MIN } from "@/utils/time/units";
+
+const HOURS = [-12, -6, 0, 6, 12];
+// Far from the device's zone, a place's darkness runs off one edge and in at the other.
+const WRAPS = [-DAY_MIN, 0, DAY_MIN];
+
+/** Dates run across and the night runs down, from noon to noon. */
+const YearPlot = ({ plot, months, bars, darkness }) => {
+    const format = useFormat();
+    const x = linearScale(
+        [months[0] - 0.5, months.at(-1) - 0.5],
+        [plot.left, plot.right]
+    );
+    const down = linearScale([-NOON_MIN, NOON_MIN], [plot.top, plot.bottom]);
+    const y = (minute) => down(clamp(minute, -NOON_MIN, NOON_MIN));
+    const across = ({ day }) => x(day);
+
+    const wraps = WRAPS.filter((by) =>
+        darkness.some(({ from, to }) => to + by > -NOON_MIN && from + by < NOON_MIN)
+    );
+    const trace = (shapeAt) =>
+        wraps.map((by) => shapeAt(by).digits(1)(darkness)).join("");
+    const dark = trace((by) =>
+        area(
+            across,
+            ({ from }) => y(from + by),
+            ({ to }) => y(to + by)
+        )
+    );
+    const curve = (edge) =>
+        trace((by) =>
+            line(across, (night) => y(night[edge] + by)).defined(
+                (night) => !night.polar && Math.abs(night[edge] + by) < NOON_MIN
+            )
+        );
+    const bar = ({ day, from, to }) =>
+        `M${x(day).toFixed(2)} ${y(from).toFixed(1)}V${y(to).toFixed(1)}`;
+
+    return (
+        <G fill="none">
+            {darkness.length > 0 && (
+                <>
+                    <Path
+                        d={`M${plot.left} ${plot.top}H${plot.right}V${plot.bottom}H${plot.left}Z`}
+                        fill={colors.accentSoft}
+                    />
+                    <Path d={dark} fill={colors.night} />
+                </>
+            )}
+            <YAxis
+                plot={plot}
+                ticks={HOURS.map((hour) => ({
+                    at: y(hour * 60),
+                    label: format.tick(hour * 60)
+                }))}
+            />
+            <XAxis
+                plot={plot}
+                ticks={months
+                    .slice(0, -1)
+                    .map((day) => ({ at: x(day), label: format.date(day, "month") }))}
+            />
+            <Path
+                d={bars.map(bar).join("")}
+                stroke={colors.sleep}
+                strokeWidth={x(1) - x(0)}
+            />
+            <Path
+                d={curve("from")}
+                stroke={colors.sunset}
+                strokeWidth={2}
+                strokeLinejoin="round"
+            />
+            <Path
+                d={curve("to")}
+                stroke={colors.accent}
+                strokeWidth={2}
+                strokeLinejoin="round"
+            />
+        </G>
+    );
+};
+
+export default YearPlot;
