@@ -1,5 +1,9 @@
 const NEVER = new Promise(() => {});
 
+// What a dead call returns: it passes for an unsubscribe, and for a promise that hangs.
+const hang = () => NEVER;
+const NOTHING = Object.assign(() => {}, { then: hang, catch: hang, finally: hang });
+
 const mapFunctions = (object, change) =>
     Object.fromEntries(
         Object.entries(object).map(([key, member]) => [
@@ -33,7 +37,7 @@ export const createAppProcess = ({ phone, calls, pickers, ...services }) => {
     const guardCall =
         (call) =>
         (...args) => {
-            if (!isAlive) return NEVER;
+            if (!isAlive) return NOTHING;
             const result = call(...args.map(guardArgument));
             if (typeof result === "function") cancels.add(result);
             return result?.finally?.(() => (isAlive ? undefined : NEVER)) ?? result;

@@ -1,0 +1,4 @@
+import { useSyncExternalStore } from "react";
+
+export const usePhone = (phone, field) =>
+    useSyncExternalStore(phone.subscribe, () => phone.get()[field]);

@@ -1,0 +1,16 @@
+/** The stand-ins keep their own state in localStorage, under keys that the app never sees. */
+export const DEV_PREFIX = "dev:";
+
+export const loadSaved = (name) => JSON.parse(localStorage.getItem(DEV_PREFIX + name));
+
+/** Saves `read()` as the page goes away, and returns a function that saves it shortly. */
+export const keepSaved = (name, read) => {
+    let timer = null;
+    const save = () => {
+        clearTimeout(timer);
+        timer = null;
+        localStorage.setItem(DEV_PREFIX + name, JSON.stringify(read()));
+    };
+    window.addEventListener("pagehide", save);
+    return () => void (timer ??= setTimeout(save, 500));
+};
