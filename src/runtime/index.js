@@ -3,6 +3,7 @@ import { startLanguageWatch } from "./languageWatch";
 import { startReplanner } from "./replanner";
 import { startRinger } from "./ringer";
 import { startToastTimer } from "./toastTimer";
+import { startTrackSweeper } from "./trackSweeper";
 import { startTravelWatch } from "./travel";
 
 const PARTS = [
@@ -11,6 +12,7 @@ const PARTS = [
     startRinger,
     startReplanner,
     startTravelWatch,
+    startTrackSweeper,
     startToastTimer
 ];
 

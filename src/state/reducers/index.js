@@ -8,6 +8,7 @@ import { nightsReducer } from "./nightsReducer";
 import { planFailedReducer } from "./planFailedReducer";
 import { ringReducer } from "./ringReducer";
 import { settingsReducer } from "./settingsReducer";
+import { soundsReducer } from "./soundsReducer";
 import { toastReducer } from "./toastReducer";
 import { unreadableReducer } from "./unreadableReducer";
 
@@ -19,6 +20,7 @@ const combined = combineReducers({
     planFailed: planFailedReducer,
     ring: ringReducer,
     settings: settingsReducer,
+    sounds: soundsReducer,
     toast: toastReducer,
     unreadable: unreadableReducer
 });

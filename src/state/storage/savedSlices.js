@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { Alarm } from "@/utils/model/alarm";
+import { Alarm, Sound } from "@/utils/model/alarm";
 import { Entitlement } from "@/utils/model/entitlement";
 import { Ring } from "@/utils/model/ring";
 import { Settings } from "@/utils/model/settings";
@@ -10,6 +10,7 @@ export const SAVED_SLICES = {
     unreadable: v.array(v.string()),
     settings: Settings,
     alarms: v.array(Alarm),
+    sounds: v.array(Sound),
     ring: Ring,
     entitlement: Entitlement
 };
