@@ -1,0 +1,5 @@
+import AlarmScreen from "@/components/Alarm/AlarmScreen";
+
+export default function Route() {
+    return <AlarmScreen />;
+}

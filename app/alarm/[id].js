@@ -1,0 +1,5 @@
+import AlarmEditorScreen from "@/components/AlarmEditor/AlarmEditorScreen";
+
+export default function Route() {
+    return <AlarmEditorScreen />;
+}

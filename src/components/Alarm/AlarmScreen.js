@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import TravelQuestion from "@/components/Place/TravelQuestion";
+import Card from "@/components/Shared/Card";
+import Screen from "@/components/Shared/Screen";
+import { selectPlace } from "@/state/selectors/settingsSelectors";
+
+import AlarmNotices from "./AlarmNotices";
+import ClassicAlarms from "./ClassicAlarms";
+import NoPlaceCard from "./NoPlaceCard";
+import PauseRow from "./PauseRow";
+import SunriseCard from "./SunriseCard";
+import TestAlarmRow from "./TestAlarmRow";
+
+const AlarmScreen = () => {
+    const { t } = useTranslation();
+    const place = useSelector(selectPlace);
+
+    return (
+        <Screen tab title={t("common.tabs.alarm")}>
+            <AlarmNotices />
+            <TravelQuestion />
+            {place ? <SunriseCard /> : <NoPlaceCard />}
+            <ClassicAlarms />
+            <Card gap="s">
+                <PauseRow />
+                <TestAlarmRow />
+            </Card>
+        </Screen>
+    );
+};
+
+export default AlarmScreen;

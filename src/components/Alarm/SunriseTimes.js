@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import Group from "@/components/Shared/Group";
+import Notice from "@/components/Shared/Notice";
+import Stat from "@/components/Shared/Stat";
+import Text from "@/components/Shared/Text";
+import { useFormat } from "@/hooks/useFormat";
+import { selectSunrises } from "@/state/selectors/sunriseSelectors";
+import { space } from "@/theme";
+
+const SunriseTimes = () => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const sunrises = useSelector(selectSunrises);
+
+    return (
+        <Group style={styles.times}>
+            {sunrises.today.borrowed && (
+                <Notice
+                    title={t("alarm.sunrise.none.title")}
+                    body={t("alarm.sunrise.none.body", {
+                        time: format.clock(sunrises.today.minute)
+                    })}
+                />
+            )}
+            <Group row style={styles.days}>
+                {Object.entries(sunrises).map(
+                    ([day, { minute, minuteThere, borrowed }]) => (
+                        <View key={day} style={styles.day} testID={`sunrise-${day}`}>
+                            <Stat
+                                label={t(`alarm.sunrise.days.${day}`)}
+                                value={
+                                    borrowed
+                                        ? t("alarm.sunrise.none.short")
+                                        : format.clock(minute)
+                                }
+                            />
+                            {!borrowed && minuteThere !== minute && (
+                                <Text variant="caption">
+                                    {t("alarm.sunrise.there", {
+                                        time: format.clock(minuteThere)
+                                    })}
+                                </Text>
+                            )}
+                        </View>
+                    )
+                )}
+            </Group>
+        </Group>
+    );
+};
+
+const styles = StyleSheet.create({
+    times: { paddingVertical: space.s },
+    days: { alignItems: "flex-start" },
+    day: { flex: 1 }
+});
+
+export default SunriseTimes;

@@ -1,0 +1,31 @@
+import { StyleSheet } from "react-native";
+
+import Group from "@/components/Shared/Group";
+import Text from "@/components/Shared/Text";
+import Toggle from "@/components/Shared/Toggle";
+import { useServices } from "@/hooks/useServices";
+
+const WakeLimit = ({ label, timeLabel, minute, suggested, onChange }) => {
+    const { TimeInput } = useServices().pickers;
+    const isSet = minute !== null;
+
+    return (
+        <Group row wrap>
+            <Text variant="label">{label}</Text>
+            <Group row gap="m" style={styles.controls}>
+                {isSet && (
+                    <TimeInput label={timeLabel} minute={minute} onChange={onChange} />
+                )}
+                <Toggle
+                    label={label}
+                    value={isSet}
+                    onChange={(on) => onChange(on ? suggested : null)}
+                />
+            </Group>
+        </Group>
+    );
+};
+
+const styles = StyleSheet.create({ controls: { marginLeft: "auto" } });
+
+export default WakeLimit;

@@ -1,0 +1,58 @@
+import { useDeferredValue, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+
+import OffsetSlider from "@/components/Alarm/OffsetSlider";
+import WakeLimits from "@/components/Alarm/WakeLimits";
+import YearCurve from "@/components/Alarm/YearCurve";
+import Card from "@/components/Shared/Card";
+import Text from "@/components/Shared/Text";
+import Time from "@/components/Shared/Time";
+import { useFormat } from "@/hooks/useFormat";
+import { selectNow, selectZone } from "@/state/selectors/deviceSelectors";
+import { selectSettings } from "@/state/selectors/settingsSelectors";
+import { nextWake } from "@/utils/sun/wakeOutlook";
+import { localDay, localMinute } from "@/utils/time/zone";
+
+/** The offset and the limits, with the wake times that they would give. */
+const SunriseTiming = ({ draft, onChange }) => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const zone = useSelector(selectZone);
+    const saved = useSelector(selectSettings);
+    const settings = useMemo(() => ({ ...saved, ...draft }), [saved, draft]);
+    // The year may trail a fast drag, so that the slider never does.
+    const drawn = useDeferredValue(settings);
+    const { at } = nextWake(settings, useSelector(selectNow), zone);
+
+    return (
+        <>
+            <Card gap="xs">
+                <View accessible>
+                    <Text variant="caption" center>
+                        {t("alarm.editor.wakeOn", {
+                            date: format.date(localDay(at, zone))
+                        })}
+                    </Text>
+                    <Time
+                        variant="hero"
+                        center
+                        minute={localMinute(at, zone)}
+                        testID="draft-wake-time"
+                    />
+                </View>
+                <OffsetSlider
+                    value={draft.sunriseOffsetMin}
+                    onChange={(sunriseOffsetMin) => onChange({ sunriseOffsetMin })}
+                />
+            </Card>
+            <Card title={t("alarm.year.title")}>
+                <YearCurve settings={drawn} />
+                <WakeLimits value={draft} onChange={onChange} />
+            </Card>
+        </>
+    );
+};
+
+export default SunriseTiming;

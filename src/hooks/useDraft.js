@@ -1,0 +1,33 @@
+import { useRef, useState } from "react";
+
+import { useLeaveGuard } from "./useLeaveGuard";
+
+/**
+ * A form's copy of some fields, guarded against being left unsaved. `field(name)` gives a
+ * control its props. `finish(task)` runs the task and leaves, once however often it is tapped.
+ */
+export const useDraft = (fields) => {
+    const [initial] = useState(fields);
+    const [draft, setDraft] = useState(fields);
+    const { leave, question } = useLeaveGuard(
+        JSON.stringify(draft) !== JSON.stringify(initial)
+    );
+    const finished = useRef(false);
+    const change = (patch) => setDraft((last) => ({ ...last, ...patch }));
+
+    return {
+        draft,
+        change,
+        question,
+        field: (name) => ({
+            value: draft[name],
+            onChange: (value) => change({ [name]: value })
+        }),
+        finish: (task) => {
+            if (finished.current) return;
+            task();
+            finished.current = true;
+            leave();
+        }
+    };
+};
