@@ -35,17 +35,28 @@ const DEFINITIONS = `<defs>
 const sill = (fill) =>
     `<rect x="196" y="776" width="632" height="64" rx="32" fill="${fill}"/>`;
 
+const rays = (color, { from, to, width, angles }) =>
+    angles
+        .map(
+            (angle) => `<path d="M512 ${716 - from}V${716 - to}" stroke="${color}"
+                stroke-width="${width}" stroke-linecap="round"
+                transform="rotate(${angle} 512 716)"/>`
+        )
+        .join("");
+
 const DAWN = `<g clip-path="url(#pane)">
     <path d="${WINDOW}" fill="url(#sky)"/>
     <circle cx="512" cy="716" r="340" fill="url(#glow)"/>
-    <circle cx="512" cy="716" r="156" fill="url(#sun)"/>
+    <circle cx="512" cy="716" r="140" fill="url(#sun)"/>
+    ${rays("#FFE6AE", { from: 188, to: 246, width: 24, angles: [-52, -26, 0, 26, 52] })}
 </g>${sill(SILL)}`;
 
-// Android tints these itself and reads only their outline.
-const OUTLINE = `<g clip-path="url(#pane)">
-    <path d="${WINDOW.replace("Z", "")}" fill="none" stroke="#FFF" stroke-width="104"/>
-    <circle cx="512" cy="716" r="136" fill="#FFF"/>
-</g>${sill("#FFF")}`;
+// Android tints these itself and reads only their shape, so the sky is left out.
+const SILHOUETTE = `<g transform="translate(0 -108)">
+    <circle cx="512" cy="716" r="168" fill="#FFF" clip-path="url(#pane)"/>
+    ${rays("#FFF", { from: 244, to: 324, width: 56, angles: [-68, -34, 0, 34, 68] })}
+    ${sill("#FFF")}
+</g>`;
 
 const wall = (radius = 0) =>
     `<rect width="1024" height="1024" rx="${radius}" fill="url(#wall)"/>`;
@@ -64,8 +75,8 @@ const ADAPTIVE_SCALE = 0.64;
 export const ICONS = {
     icon: icon(1024, wall() + scaled(1.08, DAWN)),
     "adaptive-foreground": icon(1024, scaled(ADAPTIVE_SCALE, DAWN)),
-    "adaptive-monochrome": icon(1024, scaled(ADAPTIVE_SCALE, OUTLINE)),
-    notification: icon(96, scaled(1.35, OUTLINE)),
+    "adaptive-monochrome": icon(1024, scaled(ADAPTIVE_SCALE, SILHOUETTE)),
+    notification: icon(96, scaled(1.35, SILHOUETTE)),
     splash: icon(1024, DAWN),
     favicon: icon(96, wall(224) + scaled(1.2, DAWN))
 };
