@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 
+import { selectActiveRing } from "@/state/selectors/alarmSelectors";
 import { colors, column, radius, space } from "@/theme";
 
 import Group from "./Group";
@@ -14,7 +15,7 @@ const Sheet = ({ visible, title, onClose, children }) => {
     const { t } = useTranslation();
     const { top, bottom } = useSafeAreaInsets();
     // A modal would cover Snooze and Stop.
-    const ringing = useSelector((state) => Boolean(state.ring?.active));
+    const ringing = useSelector((state) => selectActiveRing(state) !== null);
 
     if (!visible || ringing) return null;
     return (

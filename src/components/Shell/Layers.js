@@ -1,19 +1,22 @@
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
+import RingingScreen from "@/components/Ringing/RingingScreen";
 import Toast from "@/components/Shared/Toast";
+import { selectActiveRing } from "@/state/selectors/alarmSelectors";
 
 import Boundary from "./Boundary";
 import Failure from "./Failure";
 
 /** The ringing screen lies outside the navigator, so no page can hide or break it. */
 const Layers = ({ children }) => {
-    const ringing = useSelector((state) => Boolean(state.ring?.active));
+    const ringing = useSelector((state) => selectActiveRing(state) !== null);
     return (
         <>
             <View aria-hidden={ringing} style={[styles.pages, ringing && styles.covered]}>
                 <Boundary fallback={Failure}>{children}</Boundary>
             </View>
+            <RingingScreen />
             <Toast />
         </>
     );

@@ -4,9 +4,12 @@ import * as v from "valibot";
 import { isTest, partsOf } from "@/utils/alarms/occurrence";
 import { timelineOf } from "@/utils/alarms/timeline";
 import { Setup } from "@/utils/model/ring";
+import { HOUR } from "@/utils/time/units";
 
-import { selectZone } from "./deviceSelectors";
+import { selectNow, selectZone } from "./deviceSelectors";
 import { selectSettings } from "./settingsSelectors";
+
+const SLEEP_ON_WITHIN = 12 * HOUR;
 
 export const selectAlarms = (state) => state.alarms;
 
@@ -48,6 +51,14 @@ export const selectNextBySource = createSelector(
 
 /** The occurrence that is ringing, or resting between rounds, or null. */
 export const selectActiveRing = (state) => state.ring.active?.occurrence ?? null;
+
+/** When the alarm is that an open night could carry on to, or null. */
+export const selectSleepOnUntil = (state) => {
+    const [ringing, next] = [selectActiveRing(state), selectNextRing(state)];
+    if (!ringing || isTest(ringing) || !next || !state.session || state.session.end)
+        return null;
+    return next.at - selectNow(state) <= SLEEP_ON_WITHIN ? next.at : null;
+};
 
 /** The occurrence that nobody answered, until its note is dismissed. */
 export const selectMissed = (state) => state.ring.missed;

@@ -1,4 +1,5 @@
-import { MINUTE, SECOND } from "@/utils/time/units";
+import { bedtimesFor } from "@/utils/energy/bedtime";
+import { SECOND } from "@/utils/time/units";
 import { instantAt, localDay } from "@/utils/time/zone";
 
 const EVENING_MIN = 19 * 60;
@@ -10,19 +11,10 @@ export const openAppReminder = (plan, now, zone) => {
     const evening = DAYS_OF_NOTICE.map((days) =>
         instantAt(localDay(lastRing, zone) - days, EVENING_MIN, zone)
     ).find((at) => at > now && at < lastRing);
-    return { at: evening ?? lastRing - SECOND, kind: "reminder", occurrence: null };
+    return { at: evening ?? lastRing - SECOND, kind: "reminder" };
 };
 
-/** One for each date's first alarm, unless another would ring during that sleep. */
 export const bedtimeReminders = (upcoming, { leadMin, after }, zone) =>
-    upcoming
-        .filter(({ turns }) => turns.length)
-        .flatMap((occurrence, index, alarms) => {
-            const at = occurrence.at - leadMin * MINUTE;
-            const before = alarms[index - 1];
-            const isWake =
-                !before ||
-                (before.at < at &&
-                    localDay(before.at, zone) < localDay(occurrence.at, zone));
-            return isWake && at > after ? [{ at, kind: "bedtime", occurrence }] : [];
-        });
+    bedtimesFor(upcoming, leadMin, zone)
+        .filter(({ at }) => at > after)
+        .map(({ at, wakeAt }) => ({ at, kind: "bedtime", wakeAt }));

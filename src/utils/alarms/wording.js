@@ -18,12 +18,12 @@ const alarmText = (t, kind, occurrence) => {
     };
 };
 
-const quietText = (t, format, kind, occurrence) =>
+const quietText = (t, format, kind, wakeAt) =>
     kind === "reminder"
         ? { title: t("ring.reminder.title"), body: t("ring.reminder.body") }
         : {
               title: t("ring.bedtime.title"),
-              body: t("ring.bedtime.body", { time: format.time(occurrence.at) })
+              body: t("ring.bedtime.body", { time: format.time(wakeAt) })
           };
 
 /** Turns a plan into the Scheduler's items, `{ at, soundId, payload }`. */
@@ -31,12 +31,12 @@ export const wordPlan = (plan, t, format) => {
     // Hundreds of notifications share a few texts, and translating is the slow part.
     const texts = new Map();
 
-    return plan.map(({ at, kind, occurrence }) => {
+    return plan.map(({ at, kind, occurrence, wakeAt }) => {
         if (kind === "reminder" || kind === "bedtime") {
             return {
                 at,
                 soundId: null,
-                payload: { kind, ...quietText(t, format, kind, occurrence) }
+                payload: { kind, ...quietText(t, format, kind, wakeAt) }
             };
         }
         const key = `${kind} ${occurrence.snoozed} ${occurrence.sources}`;

@@ -1,0 +1,22 @@
+import { useSelector } from "react-redux";
+
+import Boundary from "@/components/Shell/Boundary";
+import { useMissedRedirect } from "@/hooks/useMissedRedirect";
+import { selectActiveRing } from "@/state/selectors/alarmSelectors";
+
+import PlainRing from "./PlainRing";
+import RingFace from "./RingFace";
+
+const RingingScreen = () => {
+    const occurrence = useSelector(selectActiveRing);
+    useMissedRedirect();
+
+    if (!occurrence) return null;
+    return (
+        <Boundary fallback={PlainRing}>
+            <RingFace occurrence={occurrence} />
+        </Boundary>
+    );
+};
+
+export default RingingScreen;

@@ -1,0 +1,68 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { useDispatch } from "react-redux";
+
+import Text from "@/components/Shared/Text";
+import Touchable from "@/components/Shared/Touchable";
+import { useFormat } from "@/hooks/useFormat";
+import { snoozeRing } from "@/state/actions/ringActions";
+import { colors, radius, space } from "@/theme";
+import { MAX_SNOOZES, canSnooze, isTest } from "@/utils/alarms/occurrence";
+
+import SunGlow from "./SunGlow";
+
+const LARGEST = 240;
+
+/** Snooze is the sun: the one thing that half-open eyes cannot miss. */
+const SnoozeSun = ({ occurrence }) => {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const format = useFormat();
+    const size = Math.min(LARGEST, useWindowDimensions().height * 0.3);
+    const left = MAX_SNOOZES - occurrence.snoozeCount;
+
+    return (
+        <View style={styles.stage}>
+            {canSnooze(occurrence) && <SunGlow size={size * 2} />}
+            {canSnooze(occurrence) ? (
+                <Touchable
+                    style={[styles.sun, { minWidth: size, minHeight: size }]}
+                    onPress={() => dispatch(snoozeRing())}
+                >
+                    <Text variant="title" tone="onAccent" center>
+                        {t("ring.snooze")}
+                    </Text>
+                    <Text variant="label" tone="onAccent" center>
+                        {t("ring.snoozesLeft", {
+                            duration: format.duration(occurrence.snoozeMin),
+                            count: left
+                        })}
+                    </Text>
+                </Touchable>
+            ) : (
+                <Text variant="heading" center>
+                    {isTest(occurrence)
+                        ? t("ring.notification.test")
+                        : t("ring.noSnoozes")}
+                </Text>
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    stage: {
+        flexGrow: 2,
+        alignItems: "center",
+        justifyContent: "center",
+        paddingVertical: space.l
+    },
+    sun: {
+        maxWidth: "100%",
+        padding: space.l,
+        borderRadius: radius.round,
+        backgroundColor: colors.accent
+    }
+});
+
+export default SnoozeSun;
