@@ -3,11 +3,13 @@ import { router } from "expo-router";
 import { readDevice } from "@/state/actions/deviceActions";
 import { entitlementChanged } from "@/state/actions/entitlementActions";
 import { commitData } from "@/state/actions/nightActions";
+import { selectNight } from "@/state/selectors/nightSelectors";
 import { selectPlace } from "@/state/selectors/settingsSelectors";
 import { finishNight } from "@/utils/sleep/finishNight";
 
 import { entitlementFor } from "../test/services/billing";
 import { LONDON, purchaseFor } from "../test/support/seed";
+import { addSampleClips, sampleEvents } from "./sampleClips";
 import { makeSampleNights } from "./sampleNights";
 
 // On a phone these change in the system's settings, so the user leaves the app and returns.
@@ -61,15 +63,16 @@ export const createControls = (phone, { clock, scheduler }) => {
 
         /** Takes `{ night, epochs }` records, or a night's fields from `{ start, end }` up. */
         addNights: (nights) => dispatch(commitData({ records: nights.map(asRecord) })),
-        loadSampleNights: (count) =>
-            controls.addNights(
-                makeSampleNights({
-                    count,
-                    now: clock.now(),
-                    zone: phone.get().zone,
-                    place: place()
-                })
-            )
+        addClips: (nightId, events) => addSampleClips(controls, nightId, events),
+        /** The newest of them gets clips. */
+        loadSampleNights: async (count) => {
+            const setting = { now: clock.now(), zone: phone.get().zone, place: place() };
+            const records = makeSampleNights({ count, ...setting });
+            const [{ night }] = records;
+            const isNew = !selectNight(controls.store.getState(), night.id);
+            await controls.addNights(records);
+            if (isNew) await controls.addClips(night.id, sampleEvents(night));
+        }
     };
     return controls;
 };

@@ -1,3 +1,4 @@
+import { startClipSweeper } from "./clipSweeper";
 import { startDeviceWatch } from "./deviceWatch";
 import { startLanguageWatch } from "./languageWatch";
 import { startReplanner } from "./replanner";
@@ -13,6 +14,7 @@ const PARTS = [
     startReplanner,
     startTravelWatch,
     startTrackSweeper,
+    startClipSweeper,
     startToastTimer
 ];
 

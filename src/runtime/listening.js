@@ -1,3 +1,4 @@
+import { selectActiveRing } from "@/state/selectors/alarmSelectors";
 import { selectCanUse } from "@/state/selectors/premiumSelectors";
 import { renderClip } from "@/utils/sound/clipAudio";
 import { createClipPacer } from "@/utils/sound/clipPacing";
@@ -31,7 +32,7 @@ export const startListening = (context, session) => {
 
     const keeper = createClipKeeper(context, session.id);
     const times = createStreamTimes();
-    const totals = createSoundTotals();
+    const totals = createSoundTotals(session.sounds);
     const isClipDue = createClipPacer();
     const clipJobs = createJobQueue();
     let lastBufferAt = -Infinity;
@@ -61,7 +62,7 @@ export const startListening = (context, session) => {
 
     const hear = (samples, sampleRate) => {
         // Between rings the follow-up notifications sound, outside the audio session.
-        if (getState().ring?.active) return;
+        if (selectActiveRing(getState())) return;
         const now = clock.now();
         const seconds = samples.length / sampleRate;
         if (now - lastBufferAt > PAUSE + seconds * SECOND) {

@@ -101,6 +101,7 @@ export const driveApp = async (page) => {
         setPhone: control("setPhone"),
         setPremium: control("setPremium"),
         addNights: control("addNights"),
+        addClips: control("addClips"),
         go: control("go")
     };
 };

@@ -5,17 +5,11 @@ import { SoundLog } from "@/utils/model/clip";
 import { CLIP_FOLDER, describeClipFiles } from "@/utils/sound/clipFiles";
 import { withoutFiles } from "@/utils/sound/clipLog";
 
-import { selectHistoryStatus, selectNight } from "../selectors/nightSelectors";
+import { selectIsNightGone } from "../selectors/clipSelectors";
 import { clipsKey } from "../storage/keys";
 import { toastShown } from "./toastActions";
 
 const turns = new WeakMap();
-
-/** Until the history is loaded, no night is known to be gone. */
-const isGone = (state, sessionId) =>
-    state.session?.id !== sessionId &&
-    selectHistoryStatus(state) === "ready" &&
-    !selectNight(state, sessionId);
 
 /**
  * Stores `change(log)`, one change at a time, and resolves to it. If the night has been
@@ -27,7 +21,7 @@ export const changeSoundLog =
         if (!turns.has(vault)) turns.set(vault, createTurns());
         return turns.get(vault)(async () => {
             const stored = await vault.read(clipsKey(sessionId), SoundLog);
-            if (isGone(getState(), sessionId)) return null;
+            if (selectIsNightGone(getState(), sessionId)) return null;
             const log = change(stored ?? v.parse(SoundLog, {}));
             vault.write(clipsKey(sessionId), log);
             return log;

@@ -1,7 +1,7 @@
 import { sum } from "@/utils/numbers";
 
 export const CLIP_FOLDER = "clips";
-export const CLIPS_MAX_MB = 500;
+export const CLIPS_MAX_BYTES = 500e6;
 
 const CLIP_NAME = /\/(\d+)\.([\w-]+)\.wav$/;
 
@@ -19,7 +19,7 @@ export const describeClipFiles = (files) =>
 
 /** The oldest files, as many as must go to make room for `bytes` more. */
 export const filesToPrune = (oldestFirst, bytes) => {
-    let excess = sum(oldestFirst.map((file) => file.bytes)) + bytes - CLIPS_MAX_MB * 1e6;
+    let excess = sum(oldestFirst.map((file) => file.bytes)) + bytes - CLIPS_MAX_BYTES;
     let count = 0;
     while (excess > 0 && count < oldestFirst.length) excess -= oldestFirst[count++].bytes;
     return oldestFirst.slice(0, count);

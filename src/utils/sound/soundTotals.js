@@ -1,10 +1,13 @@
+import { SOUND_TYPES } from "@/utils/model/night";
 import { SECOND } from "@/utils/time/units";
 
-/** Adds every event up, clipped or not, into a Session's `sounds`. */
-export const createSoundTotals = () => {
-    const seconds = { snore: 0, talk: 0, noise: 0 };
-    let heardSec = 0;
-    let snoreDbSeconds = 0;
+/** Adds every event up, clipped or not, on top of a Session's `sounds` so far (or null). */
+export const createSoundTotals = (before) => {
+    const seconds = Object.fromEntries(
+        SOUND_TYPES.map((type) => [type, before?.[`${type}Sec`] ?? 0])
+    );
+    let heardSec = before?.heardSec ?? 0;
+    let snoreDbSeconds = (before?.snoreDb ?? 0) * seconds.snore;
 
     return {
         addAudio: (sec) => void (heardSec += sec),
@@ -15,7 +18,7 @@ export const createSoundTotals = () => {
         },
         /** Null until there was audio: a dead microphone is not a quiet night. */
         read: () =>
-            heardSec
+            before || heardSec
                 ? {
                       heardSec: Math.round(heardSec),
                       snoreSec: Math.round(seconds.snore),
