@@ -12,7 +12,13 @@ const MIME_TYPES = { audio: "audio/*", data: "*/*" };
 const READING_TIME = 5 * MINUTE;
 
 export const createDocuments = () => {
-    let sweepTimer;
+    const timers = new Map();
+    const discardLater = (copy) =>
+        timers.set(
+            copy.uri,
+            setTimeout(() => discard(copy), READING_TIME)
+        );
+
     // Clears what a kill left behind. If that fails, the next launch tries again.
     clearScratch().catch(() => {});
 
@@ -26,22 +32,22 @@ export const createDocuments = () => {
 
             const [{ name, uri }] = assets;
             const copy = new File(uri);
+            // A file that is refused for its size is never read.
+            discardLater(copy);
             let bytes;
             const read = () => (bytes ??= copy.bytes().finally(() => discard(copy)));
             return { name, uri, size: copy.size, read };
         },
         share: async ({ name, mimeType, bytes }) => {
-            clearTimeout(sweepTimer);
             const copy = scratchFile("shared", name);
-            const sweep = () => discard(copy.parentDirectory);
+            clearTimeout(timers.get(copy.uri));
             try {
                 copy.write(bytes);
                 await shareAsync(copy.uri, { mimeType });
             } finally {
                 // Android's sheet can close before the chosen app has read the file.
-                if (Platform.OS === "android")
-                    sweepTimer = setTimeout(sweep, READING_TIME);
-                else sweep();
+                if (Platform.OS === "android") discardLater(copy);
+                else discard(copy);
             }
         }
     };
