@@ -1,0 +1,5 @@
+import SleepScreen from "@/components/Sleep/SleepScreen";
+
+export default function Route() {
+    return <SleepScreen />;
+}

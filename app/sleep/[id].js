@@ -1,0 +1,5 @@
+import NightDetailScreen from "@/components/NightDetail/NightDetailScreen";
+
+export default function Route() {
+    return <NightDetailScreen />;
+}

@@ -1,0 +1,5 @@
+import NightEditorScreen from "@/components/NightEditor/NightEditorScreen";
+
+export default function Route() {
+    return <NightEditorScreen />;
+}

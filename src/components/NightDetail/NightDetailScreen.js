@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import IconButton from "@/components/Shared/IconButton";
+import PremiumGate from "@/components/Shared/PremiumGate";
+import Screen from "@/components/Shared/Screen";
+import { useNightDate } from "@/hooks/useNightDate";
+import { useRouteNight } from "@/hooks/useRouteNight";
+
+import ClosedNight from "./ClosedNight";
+import DeleteNight from "./DeleteNight";
+import NotesCard from "./NotesCard";
+import Remarks from "./Remarks";
+import StagesCard from "./StagesCard";
+import SummaryCard from "./SummaryCard";
+import TimelineCard from "./TimelineCard";
+
+const NightDetailScreen = () => {
+    const { t } = useTranslation();
+    const dateOf = useNightDate();
+    const { night, visible } = useRouteNight();
+
+    if (!visible) return <ClosedNight night={night} />;
+
+    const edit = () => router.push({ pathname: "/sleep/edit", params: { id: night.id } });
+    const { stageMinutes } = night.summary;
+    return (
+        <Screen
+            back="/sleep"
+            title={dateOf(night)}
+            right={
+                <IconButton
+                    icon="create-outline"
+                    size={24}
+                    label={t("sleep.editor.edit")}
+                    onPress={edit}
+                />
+            }
+        >
+            <SummaryCard night={night} />
+            <Remarks night={night} />
+            {night.origin === "tracked" && (
+                <PremiumGate feature="history">
+                    <TimelineCard night={night} />
+                    {stageMinutes && <StagesCard minutes={stageMinutes} />}
+                </PremiumGate>
+            )}
+            <NotesCard night={night} onEdit={edit} />
+            <DeleteNight id={night.id} />
+        </Screen>
+    );
+};
+
+export default NightDetailScreen;

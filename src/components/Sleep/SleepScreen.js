@@ -1,0 +1,80 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import Button from "@/components/Shared/Button";
+import Card from "@/components/Shared/Card";
+import EmptyState from "@/components/Shared/EmptyState";
+import Group from "@/components/Shared/Group";
+import HistoryGate from "@/components/Shared/HistoryGate";
+import IconButton from "@/components/Shared/IconButton";
+import PremiumGate from "@/components/Shared/PremiumGate";
+import Screen from "@/components/Shared/Screen";
+import { useFeature } from "@/hooks/useFeature";
+import { selectHistoryStatus, selectNights } from "@/state/selectors/nightSelectors";
+import { selectVisibleNights } from "@/state/selectors/premiumSelectors";
+
+import NightRow from "./NightRow";
+import OlderNights from "./OlderNights";
+import TrendCard from "./TrendCard";
+
+const addNight = () => router.push("/sleep/edit");
+
+const SleepScreen = () => {
+    const { t } = useTranslation();
+    const { allowed } = useFeature("history");
+    const ready = useSelector(selectHistoryStatus) === "ready";
+    const all = useSelector(selectNights);
+    const visible = useSelector(selectVisibleNights);
+    const any = all.length > 0;
+
+    const empty = (
+        <Card>
+            <EmptyState
+                icon="moon"
+                title={t("sleep.empty.title")}
+                body={t("sleep.empty.body")}
+            >
+                <Button
+                    title={t("sleep.empty.import")}
+                    onPress={() => router.push("/data")}
+                />
+            </EmptyState>
+        </Card>
+    );
+    const trends = (
+        <Group gap="m">
+            <TrendCard />
+        </Group>
+    );
+    const rest = (
+        <Group gap="m">
+            <HistoryGate>
+                {any && <PremiumGate feature="history" />}
+                <OlderNights nights={all.slice(visible.length)} />
+            </HistoryGate>
+        </Group>
+    );
+
+    return (
+        <Screen
+            tab
+            title={t("common.tabs.sleep")}
+            right={
+                <IconButton icon="add" label={t("sleep.editor.add")} onPress={addNight} />
+            }
+            list={{
+                data: visible,
+                renderItem: ({ item }) => <NightRow night={item} withStages={allowed} />,
+                initialNumToRender: 3,
+                maxToRenderPerBatch: 5,
+                windowSize: 7,
+                ListHeaderComponent: any && allowed ? trends : null,
+                ListEmptyComponent: ready ? empty : null,
+                ListFooterComponent: rest
+            }}
+        />
+    );
+};
+
+export default SleepScreen;
