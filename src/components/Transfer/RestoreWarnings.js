@@ -11,12 +11,12 @@ const RestoreWarnings = ({ preview, withSettings }) => {
 
     return (
         <>
-            {withSettings && stopsSunrise && (
-                <Notice warning body={t("transfer.restore.sunriseOff")} />
+            {stopsSunrise && (
+                <Notice warning={withSettings} body={t("transfer.restore.sunriseOff")} />
             )}
-            {withSettings && pausesUntil !== null && (
+            {pausesUntil !== null && (
                 <Notice
-                    warning
+                    warning={withSettings}
                     body={t("transfer.restore.paused", {
                         date: format.date(pausesUntil)
                     })}

@@ -1,7 +1,9 @@
+import { rulesOf } from "@/utils/alarms/rules";
 import { DEFAULT_TONE, TONE_IDS } from "@/utils/model/alarm";
+import { range } from "@/utils/numbers";
 import { dateToDay } from "@/utils/time/calendar";
 import { toMs } from "@/utils/time/units";
-import { instantAt, localDay, localMinute } from "@/utils/time/zone";
+import { localDay } from "@/utils/time/zone";
 
 import { indexNights } from "./nightIndex";
 
@@ -36,14 +38,18 @@ const newAlarms = (alarms, own) => {
     );
 };
 
-/** Whether the one morning that an alarm was on for at backup time has gone by. */
-const hasLapsed = (alarm, backup, phone) => {
-    if (!alarm.enabled || alarm.repeatDays.length) return false;
-    const madeAt = toMs(backup.createdAt);
-    const minute = alarm.hour * 60 + alarm.minute;
-    const isNextDay = minute <= localMinute(madeAt, backup.zone);
-    const day = localDay(madeAt, backup.zone) + (isNextDay ? 1 : 0);
-    return instantAt(day, minute, phone.zone) <= phone.now;
+/** The one-offs, by source, whose morning has gone by since the backup was made. */
+const lapsedSources = (setup, madeAt, now) => {
+    const madeOn = localDay(madeAt, setup.zone);
+    const hasPassed = ({ timeOn }) =>
+        range(madeOn - 1, madeOn + 3)
+            .map((day) => timeOn(day))
+            .some((at) => at > madeAt && at <= now);
+    return new Set(
+        rulesOf(setup)
+            .filter((rule) => !rule.repeatDays.length && hasPassed(rule))
+            .map(({ source }) => source)
+    );
 };
 
 /**
@@ -56,8 +62,13 @@ export const mergeBackup = (backup, phone) => {
     const orDefault = (soundId) => (playable.has(soundId) ? soundId : DEFAULT_TONE);
     const records = newRecords(backup.records, phone.nights);
     const alarms = newAlarms(backup.alarms, phone.alarms);
-    const lapsed = new Set(alarms.filter((alarm) => hasLapsed(alarm, backup, phone)));
-    const { sunriseEnabled, sunriseSoundId, pausedUntil } = backup.settings;
+    const lapsed = lapsedSources(
+        { settings: backup.settings, alarms, zone: phone.zone },
+        toMs(backup.createdAt),
+        phone.now
+    );
+    const { sunriseSoundId, pausedUntil } = backup.settings;
+    const sunriseEnabled = backup.settings.sunriseEnabled && !lapsed.has("sunrise");
     const startsPause =
         pausedUntil !== phone.settings.pausedUntil &&
         dateToDay(pausedUntil) > localDay(phone.now, phone.zone);
@@ -66,11 +77,12 @@ export const mergeBackup = (backup, phone) => {
         records: [...records, ...missingEpochs(backup.records, phone)],
         alarms: alarms.map((alarm) => ({
             ...alarm,
-            enabled: alarm.enabled && !lapsed.has(alarm),
+            enabled: alarm.enabled && !lapsed.has(alarm.id),
             soundId: orDefault(alarm.soundId)
         })),
         settings: {
             ...backup.settings,
+            sunriseEnabled,
             sunriseSoundId: orDefault(sunriseSoundId),
             onboarded: phone.settings.onboarded || backup.settings.onboarded
         },

@@ -8,6 +8,7 @@ import { offsetAt } from "@/utils/time/zone";
 
 import { Refusal, quoted } from "./refusal";
 
+const TAGS_MAX = 50;
 const BUILT_IN_TAGS = offeredTags([]);
 
 const asBuiltIn = (tag) => BUILT_IN_TAGS.find((own) => own === tag.toLowerCase()) ?? tag;
@@ -22,13 +23,14 @@ const placeOf = ({ start, end, zone }, { settings, zone: deviceZone }) => {
         : {};
 };
 
-/** A tag that is too long to be one goes into the note. */
+/** A tag that is too long, or one too many, goes into the note. */
 const wordsOf = ({ note = "", tags = [] }) => {
     const unique = [...new Set(tags.map(asBuiltIn))].filter(Boolean);
-    const long = unique.filter((tag) => tag.length > TAG_MAX);
+    const fits = (tag, index) => tag.length <= TAG_MAX && index < TAGS_MAX;
+    const others = unique.filter((tag, index) => !fits(tag, index));
     return {
-        note: [note, ...long].join("\n").trim(),
-        tags: unique.filter((tag) => tag.length <= TAG_MAX)
+        note: [note, ...others].join("\n").trim(),
+        tags: unique.filter(fits)
     };
 };
 

@@ -30,7 +30,6 @@ const zoneOf = (record, order, deviceZone) => {
 /** Every instant that a stamp can mean: two in the hour when the clocks go back. */
 const instantsOf = (stamp, order, zone) => {
     if (stamp.ms !== undefined) return [stamp.ms];
-    if (stamp[order] === null) throw new Refusal("dateOrder");
     return stamp.offsetMin === null
         ? instantsAt(stamp[order], stamp.minute, zone)
         : [wallMs(stamp, order) - stamp.offsetMin * MINUTE];
@@ -41,7 +40,9 @@ const instantsOf = (stamp, order, zone) => {
  * of a repeated hour, since real files give a length of 0 to whole nights.
  */
 export const spanOf = (record, order, deviceZone) => {
-    if (record.start[order] === null) throw new Refusal("dateOrder");
+    if (record.start[order] === null || record.end[order] === null) {
+        throw new Refusal("dateOrder");
+    }
     const zone = zoneOf(record, order, deviceZone);
     const ends = instantsOf(record.end, order, zone);
     const miss = ({ start, end }) =>
@@ -50,7 +51,8 @@ export const spanOf = (record, order, deviceZone) => {
         record.exactStart ? Math.abs(start - record.exactStart) : 0;
     const spans = instantsOf(record.start, order, zone)
         .flatMap((start) => ends.map((end) => ({ start, end, zone })))
-        .filter(({ start, end }) => end > start);
+        // Eastsill itself keeps a night that was cut off in its first second.
+        .filter(({ start, end }) => end > start || (record.own && end === start));
     if (!spans.length) throw new Refusal("endsFirst");
     return spans.reduce((best, span) =>
         miss(span) + drift(span) < miss(best) + drift(best) ? span : best

@@ -22,6 +22,7 @@ const toCells = (night) => {
     const values = {
         ...night,
         date: dayToDate(localDay(toMs(night.end), night.zone)),
+        asleepMin: night.summary.asleepMin ?? night.reportedAsleepMin,
         stageMinutes: night.summary.stageMinutes
     };
     return COLUMNS.map(({ group, field, write }) => {
@@ -52,8 +53,10 @@ export const eastsill = {
             if (!row[field]) continue;
             (group ? (values[group] ??= {}) : values)[field] = read(unguard(row[field]));
         }
-        const { id, note, tags, summary, stageMinutes, ...fields } = values;
+        const { id, note, tags, summary, stageMinutes, asleepMin, ...fields } = values;
         const own = { ...fields, summary: { ...summary, stageMinutes } };
+        if (stageMinutes) own.summary.asleepMin = asleepMin;
+        else own.reportedAsleepMin = asleepMin;
         return { id, zone: row.zone, note, tags, own };
     }
 };

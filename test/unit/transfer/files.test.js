@@ -1,0 +1,68 @@
+import { strToU8, zipSync } from "fflate";
+
+import { sleepAsAndroidExport } from "../../support/exportFiles";
+import { NOW, importFile } from "./support";
+
+const csv = strToU8(
+    sleepAsAndroidExport({ count: 120, now: NOW, zone: "Europe/London" })
+);
+
+const refusalOf = (file) =>
+    importFile(file).then(
+        () => null,
+        (error) => error.code
+    );
+
+/** A zip whose table of contents gives its one file another unpacked size. */
+const zipClaiming = (size) => {
+    const zip = zipSync({ "sleep-export.csv": csv }, { level: 0 });
+    const entry = Buffer.from(zip).lastIndexOf("PK\x01\x02");
+    new DataView(zip.buffer).setUint32(entry + 24, size, true);
+    return zip;
+};
+
+test("a zip gives the same nights as the export inside it", async () => {
+    const zip = zipSync({
+        "prefs.xml": strToU8("<map/>"),
+        "noise.csv": strToU8("a,b"),
+        "backup/sleep-export.csv": csv,
+        "__MACOSX/backup/._sleep-export.csv": strToU8("x")
+    });
+    const plain = await importFile(csv);
+    expect(plain.nights).toHaveLength(120);
+    expect(await importFile(zip)).toEqual(plain);
+});
+
+test("progress rises in small steps to the end", async () => {
+    const shares = [0];
+    await importFile(csv, {}, (share) => shares.push(share));
+    const steps = shares.slice(1).map((share, index) => share - shares[index]);
+    expect(Math.min(...steps)).toBeGreaterThanOrEqual(0);
+    expect(Math.max(...steps)).toBeLessThan(0.1);
+    expect(shares.at(-1)).toBe(1);
+});
+
+test("notes of many lines and wide characters survive the cuts between slices", async () => {
+    const note = "寝た, 😴\n".repeat(300).trim();
+    const rows = Array.from({ length: 60 }, (_, n) => {
+        const start = NOW - (n + 1) * 86_400_000;
+        return `${n},${start},${start + 25_000_000},"${note}"`;
+    });
+    const { nights } = await importFile(["sid,start,stop,comment", ...rows].join("\r\n"));
+    expect(nights.map((night) => night.note)).toEqual(rows.map(() => note));
+});
+
+test.each([
+    ["tooLarge", "over 100 MB", () => new Uint8Array(100_000_001)],
+    ["tooLarge", "over 100 MB unpacked", () => zipClaiming(100_000_001)],
+    ["damagedZip", "larger than it claims", () => zipClaiming(1000)],
+    ["damagedZip", "cut short", () => zipSync({ "a.csv": csv }).subarray(0, 9000)],
+    ["noTable", "a workbook", () => zipSync({ "xl/workbook.xml": strToU8("<x/>") })],
+    ["manyTables", "two tables", () => zipSync({ "a.csv": csv, "b.csv": csv })],
+    ["tooManyRecords", "endless", () => `sid,start,stop\n${"1,2,3\n".repeat(50_001)}`],
+    ["empty", "blank", () => "\n \n"],
+    ["unknownFormat", "another table", () => "Start,End,Project\n2026-01-01 9:00,,x"],
+    ["unknownFormat", "a picture", () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0, 0xff)]
+])("%s: a file that is %s", async (code, _, make) => {
+    expect(await refusalOf(make())).toBe(code);
+});

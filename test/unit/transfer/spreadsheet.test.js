@@ -1,0 +1,100 @@
+import fc from "fast-check";
+import { strFromU8 } from "fflate";
+import Papa from "papaparse";
+import * as v from "valibot";
+
+import { Night, NightSummary } from "@/utils/model/night";
+import { finishNight } from "@/utils/sleep/finishNight";
+import { writeCsv } from "@/utils/transfer/formats/eastsill";
+import { COLUMNS } from "@/utils/transfer/formats/eastsillColumns";
+
+import { anyRecords, importFile, reasons, unwatched } from "./support";
+
+const nightWith = (fields) =>
+    finishNight({
+        id: "night-1",
+        origin: "manual",
+        state: "done",
+        start: "2027-03-27T22:10:00.000Z",
+        end: "2027-03-28T05:40:00.000Z",
+        zone: "Europe/Berlin",
+        lat: 52.52,
+        lon: 13.41,
+        ...fields
+    }).night;
+
+const exported = async (...nights) => strFromU8(await writeCsv(nights, unwatched));
+const rowOf = async (night) =>
+    Papa.parse(await exported(night), { header: true }).data[0];
+
+test("a row has local times with their offset, durations and scores, but no place", async () => {
+    const night = nightWith({ reportedAsleepMin: 420 });
+    expect(await rowOf(night)).toMatchObject({
+        Date: "2027-03-28",
+        Bedtime: "2027-03-27 23:10:00 +01:00",
+        "Wake time": "2027-03-28 07:40:00 +02:00",
+        "Time in bed (min)": "450",
+        "Time asleep (min)": "420",
+        Awakenings: "",
+        "Alignment (0-100)": String(night.summary.alignment)
+    });
+    expect(await exported(night)).not.toMatch(/52\.52|13\.41/);
+});
+
+test.each(["=SUM(A1:A9)", "+44 20", "-2+3", "@home", "\t=1+1", "=1\n=2"])(
+    "%j stays text as a note and as a tag",
+    async (text) => {
+        const row = await rowOf(nightWith({ note: text, tags: [text.trim()] }));
+        expect(row.Note).toBe(`'${text.trim()}`);
+        expect(row.Tags).toMatch(/^['"]/);
+    }
+);
+
+test("every field of a night has a column, except its coordinates", () => {
+    const fields = [Night, NightSummary, v.unwrap(Night.entries.sounds)].flatMap(
+        ({ entries }) => Object.keys(entries)
+    );
+    const written = COLUMNS.flatMap(({ field, group }) => [field, group]);
+    // "Time asleep" holds whichever of the two figures a night has.
+    written.push("reportedAsleepMin");
+    expect(fields.filter((field) => !written.includes(field))).toEqual([
+        "lat",
+        "lon",
+        "sessionId"
+    ]);
+});
+
+test("an export imports again with every field, to the second", async () => {
+    const comparable = ({ lat, lon, ...night }) =>
+        JSON.parse(JSON.stringify(night).replace(/\.\d{3}Z/g, "Z"));
+    const others = [
+        nightWith({
+            origin: "imported",
+            reportedAsleepMin: 400,
+            sounds: { snoreSec: 0 }
+        }),
+        nightWith({ id: "cut", state: "aborted", start: "2027-03-28T05:40:00.000Z" })
+    ];
+    await fc.assert(
+        fc.asyncProperty(anyRecords, async (records) => {
+            const nights = [...records.map(({ night }) => night), ...others];
+            const file = await writeCsv(nights, unwatched);
+            const result = await importFile(file);
+            expect(result.nights.map(comparable)).toEqual(nights.map(comparable));
+            expect((await importFile(file, { nights })).duplicates).toBe(nights.length);
+        }),
+        { numRuns: 40 }
+    );
+});
+
+test("times edited in the spreadsheet are scored afresh", async () => {
+    const file = (await exported(nightWith())).replace("07:40:00", "05:40:00");
+    const [{ summary }] = (await importFile(file)).nights;
+    expect(summary.durationMin).toBe(330);
+    expect(summary.recovery).toBeLessThan(nightWith().summary.recovery);
+});
+
+test("a value that cannot be is refused with its line", async () => {
+    const file = (await exported(nightWith())).replace("manual", "dreamt");
+    expect(reasons(await importFile(file))).toEqual([[2, "badValue"]]);
+});
