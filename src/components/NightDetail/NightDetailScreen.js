@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import IconButton from "@/components/Shared/IconButton";
 import PremiumGate from "@/components/Shared/PremiumGate";
 import Screen from "@/components/Shared/Screen";
+import NightSounds from "@/components/Sounds/NightSounds";
 import { useNightDate } from "@/hooks/useNightDate";
 import { useRouteNight } from "@/hooks/useRouteNight";
 
@@ -45,6 +46,7 @@ const NightDetailScreen = () => {
                     {stageMinutes && <StagesCard minutes={stageMinutes} />}
                 </PremiumGate>
             )}
+            <NightSounds night={night} />
             <NotesCard night={night} onEdit={edit} />
             <DeleteNight id={night.id} />
         </Screen>

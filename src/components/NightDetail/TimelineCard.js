@@ -11,6 +11,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useStored } from "@/hooks/useStored";
 import { epochsKey } from "@/state/storage/keys";
 import { colors } from "@/theme";
+import { SOUND_TYPES } from "@/utils/model/night";
 import { linearScale } from "@/utils/numbers";
 import { PackedEpochs, unpackEpochs } from "@/utils/sleep/epochCodec";
 import { gapSpans, sensedMinutes } from "@/utils/sleep/timeline";
@@ -19,7 +20,7 @@ import { toMs } from "@/utils/time/units";
 import Scrubber from "./Scrubber";
 import TimelinePlot, { plotHeight } from "./TimelinePlot";
 
-const MARGIN = { left: 56, right: 4, top: 20, bottom: 24 };
+const MARGIN = { left: 56, right: 4, top: 26, bottom: 24 };
 
 const TimelineCard = ({ night }) => {
     const { t } = useTranslation();
@@ -83,6 +84,12 @@ const TimelineCard = ({ night }) => {
             <Legend
                 items={[
                     { color: colors.text, label: t("sleep.timeline.movement") },
+                    ...SOUND_TYPES.filter((type) => night.sounds?.[`${type}Sec`]).map(
+                        (type) => ({
+                            color: colors.sounds[type],
+                            label: t(`sounds.types.${type}`)
+                        })
+                    ),
                     gapSpans(night, minutes).length && {
                         color: colors.line,
                         label: t("sleep.timeline.gap")

@@ -6,6 +6,7 @@ import { Path } from "react-native-svg";
 import ChartLabel from "@/components/Charts/ChartLabel";
 import XAxis from "@/components/Charts/XAxis";
 import YAxis from "@/components/Charts/YAxis";
+import SoundMarks from "@/components/Sounds/SoundMarks";
 import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
 import { linearScale } from "@/utils/numbers";
@@ -69,6 +70,7 @@ const TimelinePlot = ({ night, minutes, ...plot }) => {
                 strokeWidth={1.2}
                 fill="none"
             />
+            {night.sounds && <SoundMarks night={night} x={x} y={0} />}
             {spans.length > 0 &&
                 LANES.flatMap((stage) => [
                     <Path

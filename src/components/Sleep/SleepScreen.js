@@ -10,6 +10,7 @@ import HistoryGate from "@/components/Shared/HistoryGate";
 import IconButton from "@/components/Shared/IconButton";
 import PremiumGate from "@/components/Shared/PremiumGate";
 import Screen from "@/components/Shared/Screen";
+import SnoreTrendCard from "@/components/Sounds/SnoreTrendCard";
 import { useFeature } from "@/hooks/useFeature";
 import { selectHistoryStatus, selectNights } from "@/state/selectors/nightSelectors";
 import { selectVisibleNights } from "@/state/selectors/premiumSelectors";
@@ -45,6 +46,7 @@ const SleepScreen = () => {
     const trends = (
         <Group gap="m">
             <TrendCard />
+            <SnoreTrendCard />
         </Group>
     );
     const rest = (

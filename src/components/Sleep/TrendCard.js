@@ -9,6 +9,7 @@ import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { selectToday } from "@/state/selectors/deviceSelectors";
 import { selectSleepDays } from "@/state/selectors/sleepSelectors";
+import { colors } from "@/theme";
 import { nightTimes } from "@/utils/sleep/nightTimes";
 import { sleepTrend } from "@/utils/sleep/trend";
 import { clockDifference } from "@/utils/time/circular";
@@ -36,6 +37,7 @@ const TrendCard = () => {
             valueOf: ({ asleepMin }) => asleepMin,
             word: format.duration,
             tickLabel: (minutes) => (minutes ? format.duration(minutes) : "0"),
+            color: colors.stages.light,
             bars: true
         },
         {
@@ -46,7 +48,8 @@ const TrendCard = () => {
                 meanBedtimeMin +
                 clockDifference(meanBedtimeMin, nightTimes(main).bedMinute),
             word: format.clock,
-            tickLabel: format.tick
+            tickLabel: format.tick,
+            color: colors.stages.rem
         }
     ].filter(({ mean }) => mean !== null);
 

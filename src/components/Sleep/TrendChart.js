@@ -10,18 +10,31 @@ import { weekdayOf } from "@/utils/time/calendar";
 
 const MARGIN = { left: 48 };
 
-/** Whole hours that cover the values, in at most three steps. */
-const hourTicks = (values) => {
-    const low = Math.floor(Math.min(...values) / 60);
-    const span = Math.max(1, Math.ceil(Math.max(...values) / 60) - low);
+/** Whole units that cover the values, in at most three steps. */
+const roundTicks = (values, unit) => {
+    const low = Math.floor(Math.min(...values) / unit);
+    const span = Math.max(1, Math.ceil(Math.max(...values) / unit) - low);
     const step = Math.ceil(span / 3);
-    return range(0, Math.ceil(span / step) + 1).map((n) => (low + n * step) * 60);
+    return range(0, Math.ceil(span / step) + 1).map((n) => (low + n * step) * unit);
 };
 
-/** `{ day, value }` points in minutes, as bars or dots, with a dashed line at their mean. */
-const TrendChart = ({ label, points, mean, today, dayCount, bars, tickLabel }) => {
+/** `{ day, value }` points as bars or dots, with a dashed line at their mean. */
+const TrendChart = ({
+    label,
+    points,
+    mean,
+    today,
+    dayCount,
+    bars,
+    tickLabel,
+    tickUnit = 60,
+    color
+}) => {
     const format = useFormat();
-    const ticks = hourTicks([bars ? 0 : mean, ...points.map(({ value }) => value)]);
+    const ticks = roundTicks(
+        [bars ? 0 : mean, ...points.map(({ value }) => value)],
+        tickUnit
+    );
     const days = range(today - dayCount + 1, today + 1);
     const week = dayCount <= 7;
 
@@ -57,7 +70,7 @@ const TrendChart = ({ label, points, mean, today, dayCount, bars, tickLabel }) =
                         />
                         <Path
                             d={points.map(stroke).join("")}
-                            stroke={bars ? colors.stages.light : colors.stages.rem}
+                            stroke={color}
                             strokeWidth={bars ? (x(1) - x(0)) * 0.55 : week ? 10 : 6}
                             strokeLinecap={bars ? "butt" : "round"}
                         />

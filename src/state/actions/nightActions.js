@@ -6,7 +6,7 @@ import { Night } from "@/utils/model/night";
 import { DAY } from "@/utils/time/units";
 
 import { MONTH_PREFIX, clipsKey, epochsKey, monthKey } from "../storage/keys";
-import { monthAt, monthOf, withNights } from "../storage/months";
+import { changedMonths, monthAt, monthOf, withNights } from "../storage/months";
 import { yieldToScreen } from "../yieldToScreen";
 import { alreadyStored, slicesLoaded } from "./storageActions";
 
@@ -102,9 +102,10 @@ export const commitData =
             ...records
                 .filter(({ epochs }) => epochs)
                 .map(({ night, epochs }) => [epochsKey(night.id), epochs]),
-            ...Object.entries(withNights(before, nights))
-                .filter(([month, list]) => list !== before[month])
-                .map(([month, list]) => [monthKey(month), list]),
+            ...changedMonths(before, withNights(before, nights)).map(([month, list]) => [
+                monthKey(month),
+                list
+            ]),
             ...Object.entries(slices)
         ]);
         // If a night closed meanwhile, the merged months have to be written again.

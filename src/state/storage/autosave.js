@@ -1,4 +1,5 @@
 import { monthKey } from "./keys";
+import { changedMonths } from "./months";
 import { SAVED_SLICES } from "./savedSlices";
 
 /** Queues a write for whatever an action changed, unless it came from storage. */
@@ -15,11 +16,11 @@ export const autosave =
         for (const name of Object.keys(SAVED_SLICES)) {
             if (after[name] !== before[name]) vault.write(name, after[name]);
         }
-        if (after.nights.months === before.nights.months) return result;
-        for (const [month, nights] of Object.entries(after.nights.months)) {
-            if (nights === before.nights.months[month]) continue;
-            if (nights.length) vault.write(monthKey(month), nights);
-            else vault.remove(monthKey(month));
+        for (const [month, nights] of changedMonths(
+            before.nights.months,
+            after.nights.months
+        )) {
+            vault.write(monthKey(month), nights);
         }
         return result;
     };

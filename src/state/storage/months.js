@@ -26,3 +26,15 @@ export const withNights = (months, nights) => {
     }
     return merged;
 };
+
+/**
+ * The `[month, nights]` that differ. Those that grew come first, so that a night on its way
+ * to another month is never absent from both.
+ */
+export const changedMonths = (before, after) => {
+    if (before === after) return [];
+    const growth = ([month, nights]) => nights.length - (before[month]?.length ?? 0);
+    return Object.entries(after)
+        .filter(([month, nights]) => nights !== before[month])
+        .sort((a, b) => growth(b) - growth(a));
+};

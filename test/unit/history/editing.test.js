@@ -1,0 +1,89 @@
+import { createI18n } from "@/locales";
+import { saveNight } from "@/state/actions/nightActions";
+import { submitNight } from "@/state/actions/nightEditActions";
+import { selectNights } from "@/state/selectors/nightSelectors";
+import { range } from "@/utils/numbers";
+import { packMinutes } from "@/utils/sleep/epochCodec";
+import { finishNight } from "@/utils/sleep/finishNight";
+import { offeredTags, withTypedTag } from "@/utils/sleep/tags";
+
+import { sleepOn } from "../../support/sleeps";
+import { startTestApp } from "../../support/testApp";
+
+const at = (text) => Date.parse(`2027-02-${text}Z`);
+const submit = (app, id, start, end, rest) =>
+    app.dispatch(
+        submitNight({ id, start: at(start), end: at(end), note: "", tags: [], ...rest })
+    );
+
+// Awake for the first hour, then lightly asleep.
+const withTrackedNight = async () => {
+    const fields = sleepOn("2027-02-05", "23:00-07:00", { origin: "tracked" });
+    const minutes = range(0, 480).map((n) => ({
+        motion: n < 60 ? 0.8 : 0.2,
+        noiseDb: null,
+        stage: null
+    }));
+    const { night, epochs } = finishNight(fields, packMinutes(fields.start, minutes));
+    const app = await startTestApp({ now: at("05T12:00"), zone: "Europe/London" });
+    await app.dispatch(saveNight(night, epochs));
+    return { app, night };
+};
+
+test("a night added by hand gets no stages", async () => {
+    const { app } = await withTrackedNight();
+    expect(
+        await submit(app, undefined, "03T22:30", "04T06:00", { note: "=1+1" })
+    ).toBeNull();
+    await app.reopen();
+    expect(selectNights(app.state())[1]).toMatchObject({
+        origin: "manual",
+        note: "=1+1",
+        summary: {
+            durationMin: 450,
+            stageMinutes: null,
+            awakenings: null,
+            wakeQuality: null
+        }
+    });
+});
+
+test.each([
+    ["04T07:00", "03T23:00", "order"],
+    ["04T07:00", "04T07:00", "order"],
+    ["05T11:00", "05T12:01", "future"],
+    ["05T06:59", "05T09:00", "overlap"],
+    ["04T20:00", "05T09:00", "overlap"]
+])("%s to %s is refused: %s", async (start, end, reason) => {
+    const { app, night } = await withTrackedNight();
+    expect(await submit(app, undefined, start, end)).toMatchObject({ reason });
+    expect(selectNights(app.state())).toEqual([night]);
+});
+
+test("a sleep may start as another ends", async () => {
+    const { app } = await withTrackedNight();
+    expect(await submit(app, undefined, "05T07:00", "05T09:00")).toBeNull();
+});
+
+test("a correction restages the night, and undoing it loses nothing", async () => {
+    const { app, night } = await withTrackedNight();
+    await submit(app, night.id, "05T01:00", "05T07:00");
+    expect(selectNights(app.state())[0].summary).toMatchObject({
+        durationMin: 360,
+        asleepMin: 360
+    });
+
+    await submit(app, night.id, "04T23:00", "05T07:00");
+    expect(selectNights(app.state())).toEqual([night]);
+});
+
+test("a typed tag joins the one it matches", () => {
+    const { t } = createI18n();
+    const known = offeredTags([{ tags: ["Nose strip"] }]);
+    expect(withTypedTag(t, [], " #LATE  Coffee", known)).toEqual(["late coffee"]);
+    expect(withTypedTag(t, ["stress"], "nose strip", known)).toEqual([
+        "stress",
+        "Nose strip"
+    ]);
+    expect(withTypedTag(t, ["stress"], "  ", known)).toEqual(["stress"]);
+});

@@ -1,0 +1,49 @@
+import {
+    curvePieces,
+    gapSpans,
+    sensedMinutes,
+    stageSpans,
+    timeTicks
+} from "@/utils/sleep/timeline";
+import { MINUTE, toIso } from "@/utils/time/units";
+
+import { IN_OSLO, sleepOn } from "../../support/sleeps";
+
+const night = { start: toIso(MINUTE), end: toIso(9 * MINUTE) };
+const epochs = ["awake", "awake", "light", "light", null, null, "light"].map(
+    (stage, n) => ({
+        t: toIso(n * MINUTE),
+        motion: stage && 0.2,
+        stage
+    })
+);
+const minutes = sensedMinutes(night, epochs);
+const inMinutes = (spans) => spans.map(({ from, to }) => [from / MINUTE, to / MINUTE]);
+
+test("minutes without data are gaps, to the end of the night", () => {
+    expect(inMinutes(gapSpans(night, minutes))).toEqual([
+        [4, 6],
+        [7, 9]
+    ]);
+});
+
+test("neither the stage bar nor the curve bridges a gap or leaves the night", () => {
+    expect(inMinutes(stageSpans(minutes))).toEqual([
+        [1, 2],
+        [2, 4],
+        [6, 7]
+    ]);
+    const ends = curvePieces(minutes).map((piece) => ({
+        from: piece[0].at,
+        to: piece.at(-1).at
+    }));
+    expect(inMinutes(ends)).toEqual([
+        [1, 4],
+        [6, 7]
+    ]);
+});
+
+test("the time axis shows the hour that comes twice", () => {
+    const ticks = timeTicks(sleepOn("2027-10-31", "00:30-04:10", IN_OSLO));
+    expect(ticks.map(({ minute }) => minute / 60)).toEqual([1, 2, 2, 3, 4]);
+});
