@@ -9,13 +9,16 @@ export const finish = (job) => {
     }
 };
 
-/** Runs jobs in the order they were added, a given number of steps at a time. */
+/**
+ * Runs jobs in the order they were added, a given number of steps at a time. Each job
+ * that is waiting adds a step, so that a busy night cannot build an endless backlog.
+ */
 export const createJobQueue = () => {
     const jobs = [];
     return {
         add: (job) => jobs.push(job),
         advance: (steps) => {
-            for (let step = 0; step < steps && jobs.length; step++) {
+            for (let left = steps + jobs.length - 1; left > 0 && jobs.length; left--) {
                 if (jobs[0].next().done) jobs.shift();
             }
         }
