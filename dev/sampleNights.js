@@ -72,6 +72,7 @@ const makeSleep = (oddity, day, setting, random) => {
                   snoozes
               };
     const sounds = {
+        heardSec: length * 60,
         snoreSec: drank ? within(1500, 3900) : within(60, 1300),
         talkSec: Math.max(0, within(-40, 20)),
         noiseSec: within(10, 120),

@@ -1,6 +1,7 @@
 import { startClipSweeper } from "./clipSweeper";
 import { startDeviceWatch } from "./deviceWatch";
 import { startLanguageWatch } from "./languageWatch";
+import { startNightWatch } from "./night";
 import { startReplanner } from "./replanner";
 import { startRinger } from "./ringer";
 import { startToastTimer } from "./toastTimer";
@@ -10,6 +11,7 @@ import { startTravelWatch } from "./travel";
 const PARTS = [
     startLanguageWatch,
     startDeviceWatch,
+    startNightWatch,
     startRinger,
     startReplanner,
     startTravelWatch,

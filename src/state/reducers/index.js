@@ -7,6 +7,7 @@ import { entitlementReducer } from "./entitlementReducer";
 import { nightsReducer } from "./nightsReducer";
 import { planFailedReducer } from "./planFailedReducer";
 import { ringReducer } from "./ringReducer";
+import { sessionReducer } from "./sessionReducer";
 import { settingsReducer } from "./settingsReducer";
 import { soundsReducer } from "./soundsReducer";
 import { toastReducer } from "./toastReducer";
@@ -19,6 +20,7 @@ const combined = combineReducers({
     nights: nightsReducer,
     planFailed: planFailedReducer,
     ring: ringReducer,
+    session: sessionReducer,
     settings: settingsReducer,
     sounds: soundsReducer,
     toast: toastReducer,

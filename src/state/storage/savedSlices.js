@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import { Alarm, Sound } from "@/utils/model/alarm";
 import { Entitlement } from "@/utils/model/entitlement";
+import { OpenSession } from "@/utils/model/night";
 import { Ring } from "@/utils/model/ring";
 import { Settings } from "@/utils/model/settings";
 
@@ -12,5 +13,6 @@ export const SAVED_SLICES = {
     alarms: v.array(Alarm),
     sounds: v.array(Sound),
     ring: Ring,
+    session: OpenSession,
     entitlement: Entitlement
 };

@@ -51,6 +51,8 @@ export const Session = v.object({
     // Every event, clipped or not; null when nothing listened for them.
     sounds: orNull(
         v.object({
+            // Live audio, so that a night barely heard never reads as a quiet one.
+            heardSec: orNull(whole(0)),
             snoreSec: whole(0),
             talkSec: orNull(whole(0)),
             noiseSec: orNull(whole(0)),

@@ -1,0 +1,5 @@
+import NightScreen from "@/components/Night/NightScreen";
+
+export default function Route() {
+    return <NightScreen />;
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import TonightsBedtime from "@/components/Energy/TonightsBedtime";
+import BedtimeCheck from "@/components/Ringing/BedtimeCheck";
+import Button from "@/components/Shared/Button";
+import Group from "@/components/Shared/Group";
+import { useGoToBed } from "@/hooks/useGoToBed";
+
+import MicrophoneQuestion from "./MicrophoneQuestion";
+import NapChoice from "./NapChoice";
+
+const GoToBedBar = () => {
+    const { t } = useTranslation();
+    const { step, problems, cancel, ...flow } = useGoToBed();
+
+    return (
+        <Group gap="xs">
+            <TonightsBedtime />
+            <Group row wrap>
+                <Button
+                    large
+                    variant="primary"
+                    icon="moon"
+                    title={t("night.goToBed")}
+                    onPress={flow.beginNight}
+                    style={styles.bed}
+                />
+                <Button
+                    title={t("night.nap.button")}
+                    onPress={flow.chooseNap}
+                    style={styles.nap}
+                />
+            </Group>
+            {step === "nap" && <NapChoice onChoose={flow.beginNap} onClose={cancel} />}
+            {step === "microphone" && (
+                <MicrophoneQuestion onAnswer={flow.answerMicrophone} onClose={cancel} />
+            )}
+            {step === "check" && (
+                <BedtimeCheck
+                    problems={problems}
+                    onContinue={flow.carryOn}
+                    onCancel={cancel}
+                />
+            )}
+        </Group>
+    );
+};
+
+const styles = StyleSheet.create({
+    bed: { flexGrow: 6 },
+    nap: { flexGrow: 1, alignSelf: "stretch" }
+});
+
+export default GoToBedBar;

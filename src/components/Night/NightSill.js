@@ -1,0 +1,43 @@
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+
+import Group from "@/components/Shared/Group";
+import { selectNow } from "@/state/selectors/deviceSelectors";
+import { column, space } from "@/theme";
+import { driftAt } from "@/utils/sleep/drift";
+
+import NextWake from "./NextWake";
+import NightActions from "./NightActions";
+import NightStatus from "./NightStatus";
+import WindDownChoice from "./WindDownChoice";
+
+const REACH = { x: 6, y: 6 };
+
+const NightSill = ({ session }) => {
+    const { bottom } = useSafeAreaInsets();
+    const now = useSelector(selectNow);
+
+    return (
+        <Group
+            gap="xl"
+            style={[
+                styles.sill,
+                { marginBottom: bottom, transform: driftAt(now, REACH) }
+            ]}
+        >
+            {!session.end && <NextWake />}
+            <Group>
+                <NightStatus session={session} />
+                {session.state === "winding" && <WindDownChoice dim />}
+            </Group>
+            {!session.end && <NightActions session={session} />}
+        </Group>
+    );
+};
+
+const styles = StyleSheet.create({
+    sill: { ...column, maxWidth: 440, padding: space.xl }
+});
+
+export default NightSill;

@@ -1,0 +1,51 @@
+import { sessionChanged } from "@/state/actions/sessionActions";
+import { selectWindDownEnd } from "@/state/selectors/sessionSelectors";
+import { WIND_DOWN_TONE } from "@/utils/model/alarm";
+import { MINUTE, SECOND } from "@/utils/time/units";
+
+const VOLUME = 0.5;
+const FADE_OUT = 3 * MINUTE;
+const FADE_STEP = 5 * SECOND;
+
+/** Plays the soft tone until the timer ends, then moves the Session on to tracking. */
+export const createWindDown = ({ store, services: { audio, clock } }) => {
+    let endsAt = null;
+    let playing = false;
+    let cancelStep = () => {};
+
+    const stop = () => {
+        cancelStep();
+        if (playing) audio.stop("windDown");
+        playing = false;
+    };
+
+    const step = () => {
+        cancelStep();
+        const left = endsAt - clock.now();
+        if (left <= 0) return void store.dispatch(sessionChanged({ state: "tracking" }));
+
+        cancelStep = clock.after(Math.min(left, FADE_STEP), step);
+        const volume = VOLUME * Math.min(1, left / FADE_OUT);
+        if (playing) return audio.setVolume("windDown", volume);
+        playing = true;
+        // The night goes on just as well in silence.
+        audio
+            .play("windDown", { tone: WIND_DOWN_TONE }, { loop: true, volume })
+            .catch(() => {});
+    };
+
+    return {
+        follow: (session) => {
+            const before = endsAt;
+            endsAt = selectWindDownEnd(store.getState());
+            if (session.state === "winding") return step();
+            stop();
+            // Someone whose last choice was "Off" can still choose a wind-down tonight.
+            const lengthened = endsAt > Math.max(before, clock.now());
+            if (lengthened && session.state === "tracking" && !session.firstRingAt) {
+                store.dispatch(sessionChanged({ state: "winding" }));
+            }
+        },
+        stop
+    };
+};
