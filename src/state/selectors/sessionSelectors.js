@@ -51,7 +51,8 @@ export const selectDawn = (state, now = state.device.now) => {
     const { session, settings } = state;
     if (!settings.dawnLight || session?.kind !== "night" || !session.plannedWake)
         return 0;
-    return dawnProgress(now, toMs(session.plannedWake));
+    // A bright screen could use up what is kept for the alarm.
+    return session.savingBattery ? 0 : dawnProgress(now, toMs(session.plannedWake));
 };
 
 export const selectMicrophoneUnasked = (state) =>
