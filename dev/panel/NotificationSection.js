@@ -4,7 +4,7 @@ import { wallTime } from "./useWallTime";
 const actionsOf = ({ soundId, payload }) =>
     ["open", payload.canSnooze && "snooze", soundId && "stop"].filter(Boolean);
 
-const NotificationSection = ({ controls: { phone, scheduler } }) => {
+const NotificationSection = ({ controls: { phone, scheduler, setTime } }) => {
     const zone = usePhone(phone, "zone");
     const tray = usePhone(phone, "tray");
     const pending = usePhone(phone, "pending");
@@ -38,7 +38,12 @@ const NotificationSection = ({ controls: { phone, scheduler } }) => {
                 {pending.map((item) => (
                     <div key={item.id} className="dev-row">
                         {describe(item)}
-                        <button onClick={() => scheduler.fire(item.id)}>fire</button>
+                        <button
+                            title="Moves the clock to its time"
+                            onClick={() => setTime(item.at)}
+                        >
+                            fire
+                        </button>
                     </div>
                 ))}
             </fieldset>
