@@ -22,6 +22,7 @@ export const colors = {
     sleep: "#A9CBFF",
     solarNight: "#4A4FB5",
     sunset: "#F59BB4",
+    daylight: "#2F5C9E",
 
     sounds: { snore: "#F59BB4", talk: "#7FDCC8", noise: "#C9CFE6" },
     stages: { awake: "#FFC46B", rem: "#D5A6F5", light: "#8FBAFF", deep: "#6079F2" }

@@ -20,22 +20,27 @@ const AlignmentTrendCard = ({ sleepDays, today }) => {
     const average = mean(points.map(({ value }) => value));
 
     return (
-        <Card icon="stats-chart" title={t("energy.trend.title")} testID="alignment-trend">
+        <Card
+            icon="stats-chart"
+            title={t("energy.trend.title")}
+            right={<Text variant="caption">{t("energy.trend.span")}</Text>}
+            testID="alignment-trend"
+        >
             {average === null ? (
                 <Text tone="muted">{t("energy.trend.none")}</Text>
             ) : (
-                <Group>
+                <Group gap="xs">
+                    <Text variant="title">
+                        {t("energy.trend.average", { score: format.number(average) })}
+                    </Text>
                     <DayBars
                         describe={(values) => t("energy.trend.chart", { values })}
                         points={points}
                         today={today}
                         dayCount={NIGHTS}
-                        rules={[0, 50, 100]}
+                        rules={[0, 100]}
                         word={format.number}
                     />
-                    <Text variant="caption">
-                        {t("energy.trend.average", { score: format.number(average) })}
-                    </Text>
                 </Group>
             )}
         </Card>

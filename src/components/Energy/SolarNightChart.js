@@ -59,7 +59,8 @@ const SolarNightChart = ({ night }) => {
                 />
                 {located && (
                     <SunDip
-                        place={night}
+                        night={night}
+                        solar={solar}
                         span={span}
                         x={x}
                         top={plot.top + 10}

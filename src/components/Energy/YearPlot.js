@@ -16,10 +16,7 @@ const WRAPS = [-DAY_MIN, 0, DAY_MIN];
 /** Dates run across and the night runs down, from noon to noon. */
 const YearPlot = ({ plot, months, bars, darkness }) => {
     const format = useFormat();
-    const x = linearScale(
-        [months[0] - 0.5, months.at(-1) - 0.5],
-        [plot.left, plot.right]
-    );
+    const x = linearScale([months[0], months.at(-1) - 1], [plot.left, plot.right]);
     const down = linearScale([-NOON_MIN, NOON_MIN], [plot.top, plot.bottom]);
     const y = (minute) => down(clamp(minute, -NOON_MIN, NOON_MIN));
     const across = ({ day }) => x(day);
@@ -42,16 +39,17 @@ const YearPlot = ({ plot, months, bars, darkness }) => {
                 (night) => !night.polar && Math.abs(night[edge] + by) < NOON_MIN
             )
         );
+    const [sunsets, sunrises] = [curve("from"), curve("to")];
     const bar = ({ day, from, to }) =>
         `M${x(day).toFixed(2)} ${y(from).toFixed(1)}V${y(to).toFixed(1)}`;
 
     return (
-        <G fill="none">
+        <G fill="none" strokeLinejoin="round">
             {darkness.length > 0 && (
                 <>
                     <Path
                         d={`M${plot.left} ${plot.top}H${plot.right}V${plot.bottom}H${plot.left}Z`}
-                        fill={colors.accentSoft}
+                        fill={colors.daylight}
                     />
                     <Path d={dark} fill={colors.night} />
                 </>
@@ -72,20 +70,11 @@ const YearPlot = ({ plot, months, bars, darkness }) => {
             <Path
                 d={bars.map(bar).join("")}
                 stroke={colors.sleep}
-                strokeWidth={x(1) - x(0)}
+                strokeWidth={Math.max(1, x(1) - x(0))}
             />
-            <Path
-                d={curve("from")}
-                stroke={colors.sunset}
-                strokeWidth={2}
-                strokeLinejoin="round"
-            />
-            <Path
-                d={curve("to")}
-                stroke={colors.accent}
-                strokeWidth={2}
-                strokeLinejoin="round"
-            />
+            <Path d={sunsets + sunrises} stroke={colors.night} strokeWidth={4.5} />
+            <Path d={sunsets} stroke={colors.sunset} strokeWidth={2} />
+            <Path d={sunrises} stroke={colors.accent} strokeWidth={2} />
         </G>
     );
 };

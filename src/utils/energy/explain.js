@@ -1,6 +1,6 @@
 import { sleptMin } from "@/utils/sleep/sleepDays";
 
-import { alignmentOf, recoveryCosts, wakeCosts } from "./scores";
+import { FULL_RECOVERY_MIN, alignmentOf, recoveryCosts, wakeCosts } from "./scores";
 
 // Each gives one sentence that accounts for a score from the night's own figures.
 
@@ -20,15 +20,18 @@ export const explainAlignment = (night, t, format) => {
 };
 
 export const explainRecovery = (night, t, format) => {
-    const slept = format.duration(sleptMin(night));
+    const lengths = {
+        slept: format.duration(sleptMin(night)),
+        full: format.duration(FULL_RECOVERY_MIN)
+    };
     const count = night.summary.awakenings;
-    if (count === null) return t("energy.recovery.durationOnly", { slept });
+    if (count === null) return t("energy.recovery.durationOnly", lengths);
     const { duration, awakenings: points } = recoveryCosts(night);
     if (duration && points)
-        return t("energy.recovery.both", { slept, count, points, more: duration });
-    if (duration) return t("energy.recovery.duration", { slept, count: duration });
-    if (points) return t("energy.recovery.awakenings", { slept, count, points });
-    return t("energy.recovery.full", { slept });
+        return t("energy.recovery.both", { ...lengths, count, points, more: duration });
+    if (duration) return t("energy.recovery.duration", { ...lengths, count: duration });
+    if (points) return t("energy.recovery.awakenings", { ...lengths, count, points });
+    return t("energy.recovery.full", lengths);
 };
 
 export const explainWakeQuality = (night, t) => {

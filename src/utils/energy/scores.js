@@ -2,7 +2,7 @@ import { sleptMin } from "@/utils/sleep/sleepDays";
 import { overlapOf } from "@/utils/sun/solarNight";
 import { MINUTE, toMs } from "@/utils/time/units";
 
-const FULL_RECOVERY_MIN = 480;
+export const FULL_RECOVERY_MIN = 480;
 const DURATION_POINTS = 60;
 const AWAKENING_POINTS = 4;
 const SNOOZE_POINTS = 20;

@@ -3,7 +3,7 @@ import { localDay } from "@/utils/time/zone";
 
 import { sunDay } from "./sunDay";
 
-const AFTER_SUNSET = 2 * HOUR;
+export const AFTER_SUNSET = 2 * HOUR;
 const AROUND_MIDNIGHT = 4 * HOUR;
 
 // Dates in the place's nautical zone hold exactly one noon each, wherever the device is.
