@@ -1,16 +1,17 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Takes over Android's back button and gesture while the screen has the focus. */
-export const useBackButton = (onBack) =>
-    useFocusEffect(
-        useCallback(() => {
-            if (Platform.OS !== "android") return;
-            const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-                onBack();
-                return true;
-            });
-            return () => subscription.remove();
-        }, [onBack])
-    );
+/** Gives Android's back button to `onBack`, while there is one and this screen shows. */
+export const useBackButton = (onBack) => {
+    const focused = useIsFocused();
+
+    useEffect(() => {
+        if (!onBack || !focused || Platform.OS !== "android") return;
+        const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+            onBack();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [focused, onBack]);
+};

@@ -1,5 +1,6 @@
 import { startClipSweeper } from "./clipSweeper";
 import { startDeviceWatch } from "./deviceWatch";
+import { startEntitlementWatch } from "./entitlementWatch";
 import { startLanguageWatch } from "./languageWatch";
 import { startNightWatch } from "./night";
 import { startReplanner } from "./replanner";
@@ -15,6 +16,7 @@ const PARTS = [
     startRinger,
     startReplanner,
     startTravelWatch,
+    startEntitlementWatch,
     startTrackSweeper,
     startClipSweeper,
     startToastTimer

@@ -1,3 +1,4 @@
+import about from "./about.json";
 import alarm from "./alarm.json";
 import common from "./common.json";
 import energy from "./energy.json";
@@ -12,6 +13,7 @@ import sounds from "./sounds.json";
 import transfer from "./transfer.json";
 
 export default {
+    about,
     alarm,
     common,
     energy,

@@ -1,5 +1,7 @@
 import { createAction } from "@reduxjs/toolkit";
 
+import { sum } from "@/utils/numbers";
+
 import { SAVED_SLICES } from "../storage/savedSlices";
 
 /** Marks an action whose change is already in storage, so it is not written again. */
@@ -41,4 +43,15 @@ export const eraseAllData =
         dispatch(dataErased());
         await audio.silence();
         await Promise.all([scheduler.cancelAll(), files.removeAll(), vault.erase()]);
+    };
+
+/** Resolves to the bytes that records and audio take. */
+export const measureStorage =
+    () =>
+    async (dispatch, getState, { files, vault }) => {
+        const audio = [...(await files.list("clips")), ...(await files.list("tracks"))];
+        return {
+            records: await vault.size(),
+            audio: sum(audio.map(({ bytes }) => bytes))
+        };
     };

@@ -2,6 +2,7 @@ import { combineReducers } from "@reduxjs/toolkit";
 
 import { dataErased, slicesLoaded } from "../actions/storageActions";
 import { alarmsReducer } from "./alarmsReducer";
+import { billingReducer } from "./billingReducer";
 import { deviceReducer } from "./deviceReducer";
 import { entitlementReducer } from "./entitlementReducer";
 import { nightsReducer } from "./nightsReducer";
@@ -15,6 +16,7 @@ import { unreadableReducer } from "./unreadableReducer";
 
 const combined = combineReducers({
     alarms: alarmsReducer,
+    billing: billingReducer,
     device: deviceReducer,
     entitlement: entitlementReducer,
     nights: nightsReducer,

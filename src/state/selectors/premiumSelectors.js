@@ -9,7 +9,7 @@ export const selectIsPremium = (state) => isPremium(state.entitlement, state.dev
 export const selectCanUse = (state, feature) =>
     canUse(feature, {
         premium: selectIsPremium(state),
-        alarmCount: state.alarms?.length
+        alarmCount: state.alarms.length
     });
 
 /** The nights that this user may look at, newest first. */

@@ -1,0 +1,5 @@
+import ProfileScreen from "@/components/Profile/ProfileScreen";
+
+export default function Route() {
+    return <ProfileScreen />;
+}

@@ -1,0 +1,5 @@
+import AboutScreen from "@/components/About/AboutScreen";
+
+export default function Route() {
+    return <AboutScreen />;
+}

@@ -1,0 +1,5 @@
+import OnboardingScreen from "@/components/Onboarding/OnboardingScreen";
+
+export default function Route() {
+    return <OnboardingScreen />;
+}

@@ -1,0 +1,5 @@
+import PaywallScreen from "@/components/Paywall/PaywallScreen";
+
+export default function Route() {
+    return <PaywallScreen />;
+}

@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import PageLinks from "@/components/About/PageLinks";
+import PlaceRow from "@/components/Place/PlaceRow";
+import Card from "@/components/Shared/Card";
+import Row from "@/components/Shared/Row";
+import Screen from "@/components/Shared/Screen";
+import SoundSettings from "@/components/Sounds/SoundSettings";
+
+import ChronotypeCard from "./ChronotypeCard";
+import EraseRow from "./EraseRow";
+import LanguageRow from "./LanguageRow";
+import PremiumCard from "./PremiumCard";
+import StorageRow from "./StorageRow";
+
+const ProfileScreen = () => {
+    const { t } = useTranslation();
+    const goal = useSelector((state) => state.settings.goal);
+
+    return (
+        <Screen tab title={t("common.tabs.profile")}>
+            <ChronotypeCard />
+            <Card gap="s">
+                <PlaceRow />
+                <Row
+                    icon="flag-outline"
+                    title={t("profile.goal")}
+                    detail={t(`onboarding.goals.${goal}.name`)}
+                    onPress={() => router.push("/onboarding?only=goal")}
+                />
+                <LanguageRow />
+            </Card>
+            <SoundSettings />
+            <PremiumCard />
+            <Card gap="s">
+                <Row
+                    icon="swap-vertical-outline"
+                    title={t("transfer.title")}
+                    onPress={() => router.push("/data")}
+                />
+                <StorageRow />
+                <EraseRow />
+            </Card>
+            <Card gap="s">
+                <Row
+                    icon="play-circle-outline"
+                    title={t("profile.replay")}
+                    onPress={() => router.push("/onboarding")}
+                />
+                <PageLinks />
+            </Card>
+        </Screen>
+    );
+};
+
+export default ProfileScreen;
