@@ -8,9 +8,9 @@ import { selectPermission } from "@/state/selectors/deviceSelectors";
 import { selectPlan, selectReminderLeadMin } from "@/state/selectors/planSelectors";
 import { selectRegion } from "@/state/selectors/settingsSelectors";
 import { selectAlarmsUnreadable } from "@/state/selectors/storageSelectors";
-import { byTime, minuteOf, sharePart } from "@/utils/alarms/occurrence";
+import { minuteOf, sharePart } from "@/utils/alarms/occurrence";
 import { CAP } from "@/utils/alarms/plan";
-import { isSounding, sourcesOf } from "@/utils/alarms/steps";
+import { idsBySource, isSounding } from "@/utils/alarms/steps";
 import { schedulerLabels, wordPlan } from "@/utils/alarms/wording";
 import { createFormat } from "@/utils/language/format";
 import { MINUTE, SECOND } from "@/utils/time/units";
@@ -30,17 +30,6 @@ const TRIGGERS = [
     (state) => state.device.foreground,
     (state) => state.session?.id
 ];
-
-const groupIds = (armed) => {
-    const ids = new Map();
-    for (const item of armed.sort(byTime)) {
-        for (const source of sourcesOf(item)) {
-            if (!ids.has(source)) ids.set(source, []);
-            ids.get(source).push(item.id);
-        }
-    }
-    return ids;
-};
 
 /** Keeps the system's pending notifications equal to the plan, one pass at a time. */
 export const startReplanner = ({ store, services, listen }) => {
@@ -98,7 +87,7 @@ export const startReplanner = ({ store, services, listen }) => {
             mustKeep: keeperFor(state, pending, wanted),
             isOutdated: () => isWanted || isStopped
         });
-        return { failed, idsBySource: groupIds(armed) };
+        return { failed, idsBySource: idsBySource(armed) };
     };
 
     const replan = async () => {

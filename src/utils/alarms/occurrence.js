@@ -1,3 +1,4 @@
+import { groupBy } from "@/utils/groupBy";
 import { isClassic } from "@/utils/model/alarm";
 import { MINUTE } from "@/utils/time/units";
 
@@ -73,14 +74,12 @@ export const merge = (occurrences, at) => {
 
 /** Sorts by time, and merges those that share a minute. */
 export const mergeByMinute = (occurrences) => {
-    const groups = [];
-    for (const occurrence of [...occurrences].sort(byTime)) {
-        const last = groups[groups.length - 1];
-        if (last && minuteOf(last[0].at) === minuteOf(occurrence.at))
-            last.push(occurrence);
-        else groups.push([occurrence]);
-    }
-    return groups.map((group) =>
-        group.length > 1 ? merge(group, group[0].at) : group[0]
-    );
+    const groups = groupBy(occurrences, ({ at }) => minuteOf(at));
+    // A typed array sorts natively, which without a JIT is many times faster.
+    return Array.from(new Float64Array([...groups.keys()]).sort(), (minute) => {
+        const group = groups.get(minute);
+        return group.length > 1
+            ? merge(group, Math.min(...group.map(({ at }) => at)))
+            : group[0];
+    });
 };

@@ -1,4 +1,5 @@
-import { instantAt } from "@/utils/time/zone";
+import { DAY, MINUTE } from "@/utils/time/units";
+import { instantAt, offsetAt } from "@/utils/time/zone";
 
 import { sunriseWake } from "./sunriseWake";
 
@@ -9,15 +10,33 @@ export const sunriseManner = (settings) => ({
     gradual: settings.sunriseGradual
 });
 
+/** `instantAt` for many alarms: on a date with no clock change, they count from midnight. */
+const wallClock = (zone) => {
+    const midnights = new Map();
+    return (day, minute) => {
+        if (!midnights.has(day)) {
+            const [before, after] = [day - 1, day + 2].map((on) =>
+                offsetAt(on * DAY, zone)
+            );
+            midnights.set(day, before === after ? day * DAY - before : null);
+        }
+        const midnight = midnights.get(day);
+        return midnight === null
+            ? instantAt(day, minute, zone)
+            : midnight + minute * MINUTE;
+    };
+};
+
 /** Every alarm that is on, classic or sunrise, in one shape. No repeat days is a one-off. */
 export const rulesOf = ({ settings, alarms, zone }) => {
+    const timeAt = wallClock(zone);
     const classics = alarms
         .filter(({ enabled }) => enabled)
         .map((alarm) => ({
             source: alarm.id,
             repeatDays: alarm.repeatDays,
             manner: alarm,
-            timeOn: (day) => instantAt(day, alarm.hour * 60 + alarm.minute, zone)
+            timeOn: (day) => timeAt(day, alarm.hour * 60 + alarm.minute)
         }));
     const hasPlace = settings.lat !== null && settings.lon !== null;
     if (!settings.sunriseEnabled || !hasPlace) return classics;

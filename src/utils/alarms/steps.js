@@ -1,22 +1,44 @@
+import { groupBy } from "@/utils/groupBy";
 import { HOUR } from "@/utils/time/units";
 
-import { minuteOf } from "./occurrence";
+import { byTime, minuteOf } from "./occurrence";
 
 const SAME_MORNING = 12 * HOUR;
 
 export const isSounding = ({ payload }) =>
     payload.kind === "ring" || payload.kind === "follow-up";
 
-export const sourcesOf = (item) =>
-    (isSounding(item) && item.payload.occurrence?.sources) || [];
+const sourcesOf = (item) => (isSounding(item) && item.payload.occurrence?.sources) || [];
 
-// Field by field, because a payload's keys may come back in another order.
-const signatureOf = ({
-    at,
-    soundId,
-    payload: { kind, title, body, canSnooze, occurrence }
-}) =>
-    `${at}|${soundId}|${kind}|${title}|${body}|${canSnooze}|${occurrence?.key}|${occurrence?.sources}`;
+/** A Map from each source to the ids of its pending notifications, soonest first. */
+export const idsBySource = (pending) => {
+    const pairs = [...pending]
+        .sort(byTime)
+        .flatMap((item) => sourcesOf(item).map((source) => [source, item.id]));
+    const groups = [...groupBy(pairs, ([source]) => source)];
+    return new Map(groups.map(([source, own]) => [source, own.map(([, id]) => id)]));
+};
+
+const sameRing = (a, b) => a?.key === b?.key && a?.sources.length === b?.sources.length;
+
+const isSame = ({ soundId, payload }, other) =>
+    soundId === other.soundId &&
+    payload.kind === other.payload.kind &&
+    payload.title === other.payload.title &&
+    payload.body === other.payload.body &&
+    payload.canSnooze === other.payload.canSnooze &&
+    sameRing(payload.occurrence, other.payload.occurrence);
+
+/** Pairs off what is both pending and wanted, and gives the rest of each. */
+const differences = (pending, wanted) => {
+    const wantedAt = groupBy(wanted, ({ at }) => at);
+    const missing = new Set(wanted);
+    const stale = pending.filter(
+        (item) =>
+            !missing.delete(wantedAt.get(item.at)?.find((each) => isSame(each, item)))
+    );
+    return { stale, arms: [...missing] };
+};
 
 const slotOf = (item) => (isSounding(item) ? minuteOf(item.at) : null);
 
@@ -33,9 +55,7 @@ export const standsInFor = (old, wanted) =>
  * are cut short, every morning has the new ring or the old one, and at most one has both.
  */
 export const stepsBetween = (pending, wanted) => {
-    const missing = new Map(wanted.map((item) => [signatureOf(item), item]));
-    const stale = pending.filter((item) => !missing.delete(signatureOf(item)));
-    const arms = [...missing.values()];
+    const { stale, arms } = differences(pending, wanted);
     const twins = new Map(arms.filter(isSounding).map((item) => [slotOf(item), item.at]));
     const nextRingAt = wanted.find(({ payload }) => payload.kind === "ring")?.at ?? 0;
 

@@ -1,4 +1,5 @@
 import { clamp, range } from "@/utils/numbers";
+import { sunAltitude } from "@/utils/sun/sunAltitude";
 import { sunDay } from "@/utils/sun/sunDay";
 import { dateToDay } from "@/utils/time/calendar";
 import { DAY, MINUTE } from "@/utils/time/units";
@@ -6,6 +7,7 @@ import { instantAt, offsetAt } from "@/utils/time/zone";
 
 const SEARCH_DAYS = 366;
 const LAST_RESORT_MIN = 7 * 60;
+const MOST_DEGREES_A_DAY = 0.41;
 
 // Far enough ahead that every zone is on its standing rules.
 const SAMPLE_WEEKS = range(0, 52).map(
@@ -20,15 +22,27 @@ export const isAway = ({ homeZone }, zone) =>
 
 const toNearestMinute = (ms) => Math.round(ms / MINUTE) * MINUTE;
 
-// Below 0 or past 1440 when the instant falls on a neighbouring date.
-const clockMinuteOn = (day, ms, zone) => (ms + offsetAt(ms, zone) - day * DAY) / MINUTE;
+/** Minutes after a date's midnight: below 0 or past 1440 on a neighbouring date. */
+export const clockMinuteOn = (day, ms, zone) =>
+    (ms + offsetAt(ms, zone) - day * DAY) / MINUTE;
+
+/** How far the search can step from a day with no sunrise, without passing a season of them. */
+const safeStride = (place, day) => {
+    const fromPole = 90 - Math.abs(place.lat);
+    // Such a season lasts about five days for each degree from the pole.
+    const withinSeason = clamp(fromPole * 3, 1, 12);
+    // Nearer the pole it is too short for that, but the sun needs time to reach the horizon.
+    const degreesOff = Math.abs(sunAltitude(place, day * DAY)) - 2 * fromPole - 1;
+    return Math.floor(Math.max(withinSeason, degreesOff / MOST_DEGREES_A_DAY));
+};
 
 const searchBack = (place, day, zone) => {
     const rises = (on) => sunDay(place, on, zone).sunrise !== null;
-    // A season of sunrises lasts about five days for each degree from the pole, so this
-    // stride cannot step over one.
-    const stride = clamp(Math.floor((90 - Math.abs(place.lat)) * 3), 1, 12);
-    for (let found = day - 1; found >= day - SEARCH_DAYS; found -= stride) {
+    for (
+        let found = day - 1;
+        found >= day - SEARCH_DAYS;
+        found -= safeStride(place, found)
+    ) {
         if (!rises(found)) continue;
         while (rises(found + 1)) found++;
         return found;

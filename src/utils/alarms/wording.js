@@ -9,13 +9,9 @@ export const nameOf = (t, { labels, sources }) => {
     return names.length ? names.join(" · ") : t("ring.sources.classic");
 };
 
-const alarmText = (t, kind, occurrence) => {
-    const stage =
-        kind === "ring" ? (occurrence.snoozed ? "snoozed" : "first") : "followUp";
-    return {
-        title: nameOf(t, occurrence),
-        body: t(`ring.notification.${isTest(occurrence) ? "test" : stage}`)
-    };
+const stageOf = (kind, occurrence) => {
+    if (isTest(occurrence)) return "test";
+    return kind === "follow-up" ? "followUp" : occurrence.snoozed ? "snoozed" : "first";
 };
 
 const quietText = (t, format, kind, wakeAt) =>
@@ -29,7 +25,7 @@ const quietText = (t, format, kind, wakeAt) =>
 /** Turns a plan into the Scheduler's items, `{ at, soundId, payload }`. */
 export const wordPlan = (plan, t, format) => {
     // Hundreds of notifications share a few texts, and translating is the slow part.
-    const texts = new Map();
+    const [titles, bodies] = [Object.create(null), {}];
 
     return plan.map(({ at, kind, occurrence, wakeAt }) => {
         if (kind === "reminder" || kind === "bedtime") {
@@ -39,9 +35,11 @@ export const wordPlan = (plan, t, format) => {
                 payload: { kind, ...quietText(t, format, kind, wakeAt) }
             };
         }
-        const key = `${kind} ${occurrence.snoozed} ${occurrence.sources}`;
-        if (!texts.has(key)) texts.set(key, alarmText(t, kind, occurrence));
-        const { title, body } = texts.get(key);
+        const stage = stageOf(kind, occurrence);
+        const title = (titles[
+            occurrence.snoozed ? occurrence.key : occurrence.sources
+        ] ??= nameOf(t, occurrence));
+        const body = (bodies[stage] ??= t(`ring.notification.${stage}`));
         const payload = {
             kind,
             title,
