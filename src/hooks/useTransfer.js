@@ -14,58 +14,66 @@ import { Refusal } from "@/utils/transfer/refusal";
 import { useServices } from "./useServices";
 
 /**
- * Runs one backup, export or import at a time. `view` is null, `{ step, share }` while it
- * works, and then `{ imported }`, `{ backup, preview }` or `{ step, error }`.
+ * Runs one backup, export or import at a time. `view` is null, `{ working: step }` while
+ * it works, and then `{ imported }`, `{ backup, preview }` or `{ step, error }`. Progress
+ * goes straight to `barRef`, so that it does not redraw the screen.
  */
 export const useTransfer = () => {
     const dispatch = useDispatch();
     const { documents } = useServices();
     const [view, setView] = useState(null);
     const current = useRef(null);
+    const barRef = useRef(null);
 
     useEffect(() => () => void (current.current = null), []);
 
     const run = async (work) => {
         if (current.current) return;
         const job = { step: "reading" };
-        const show = (step, share) => {
+        const onProgress = (share) => {
             if (current.current !== job) throw new Refusal("cancelled");
+            barRef.current?.setShare(share);
+        };
+        const begin = (step) => {
+            onProgress(0);
             job.step = step;
-            setView({ step, share });
+            setView({ working: step });
         };
         current.current = job;
-        const outcome = await work(show).catch((error) => ({ step: job.step, error }));
+        const outcome = await work(begin, onProgress).catch((error) => ({
+            step: job.step,
+            error
+        }));
         if (current.current !== job) return;
         current.current = null;
         setView(outcome ?? null);
     };
 
     const share = (thunk) =>
-        run(async (show) => {
-            show("writing", 0);
-            await dispatch(thunk((done) => show("writing", done)));
+        run(async (begin, onProgress) => {
+            begin("writing");
+            await dispatch(thunk(onProgress));
         });
 
     return {
         view,
+        barRef,
         backUp: () => share(shareBackup),
         exportNights: () => share(shareSpreadsheet),
         chooseFile: () =>
-            run(async (show) => {
+            run(async (begin, onProgress) => {
                 const file = await documents.pick("data");
                 if (!file) return null;
-                show("reading", 0);
-                const opened = await dispatch(
-                    openFile(file, (done) => show("reading", done))
-                );
+                begin("reading");
+                const opened = await dispatch(openFile(file, onProgress));
                 if (!opened.imported) return opened;
-                show("saving", 1);
+                begin("saving");
                 await dispatch(saveImport(opened.imported));
                 return opened;
             }),
         restore: (choice) =>
-            run(async (show) => {
-                show("saving", 1);
+            run(async (begin) => {
+                begin("saving");
                 await dispatch(restoreBackup(view.backup, choice));
                 dispatch(toastShown("transfer.restore.done"));
             }),

@@ -1,3 +1,4 @@
+import { useImperativeHandle, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
@@ -7,8 +8,11 @@ import Progress from "@/components/Shared/Progress";
 import Row from "@/components/Shared/Row";
 import { colors, space } from "@/theme";
 
-const JobProgress = ({ step, share, onCancel }) => {
+const JobProgress = ({ ref, step, onCancel }) => {
     const { t } = useTranslation();
+    const [share, setShare] = useState(0);
+    useImperativeHandle(ref, () => ({ setShare }), []);
+
     const title = t(`transfer.working.${step}`);
     const control =
         step === "saving" ? (
@@ -24,7 +28,7 @@ const JobProgress = ({ step, share, onCancel }) => {
     return (
         <Card gap="xs" aria-live="polite" style={styles.card}>
             <Row title={title} right={control} />
-            <Progress label={title} share={share} />
+            <Progress label={title} share={step === "saving" ? 1 : share} />
         </Card>
     );
 };

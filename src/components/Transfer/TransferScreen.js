@@ -14,15 +14,18 @@ import RestoreSheet from "./RestoreSheet";
 
 const TransferScreen = () => {
     const { t } = useTranslation();
-    const { view, backUp, exportNights, chooseFile, restore, close } = useTransfer();
-    const busy = view?.share !== undefined;
+    const { view, barRef, backUp, exportNights, chooseFile, restore, close } =
+        useTransfer();
+    const busy = Boolean(view?.working);
 
     // Progress is no sheet: iOS cannot present one while its picker or share sheet moves.
     return (
         <Screen
             title={t("transfer.title")}
             back="/profile"
-            footer={busy && <JobProgress {...view} onCancel={close} />}
+            footer={
+                busy && <JobProgress ref={barRef} step={view.working} onCancel={close} />
+            }
         >
             <Text tone="muted">{t("transfer.intro")}</Text>
             <BackupCard disabled={busy} onBackUp={backUp} onRestore={chooseFile} />

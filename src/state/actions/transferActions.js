@@ -17,17 +17,21 @@ import { commitData, loadHistory } from "./nightActions";
 // These thunks reject with a Refusal where there is something to tell the user. One that
 // takes `onProgress(fraction)` stops, having changed nothing, if that throws.
 
-const WORK_MS = 40;
+const WORK_MS = 50;
+const REPORT_MS = 200;
 const NIGHTS_PER_READ = 100;
 
 /** Reports, and lets a frame through, only as often as the screen needs it. */
 const paced = (onProgress) => {
     let restedAt = performance.now();
+    let reportedAt = restedAt;
     return async (fraction) => {
         if (fraction < 1 && performance.now() - restedAt < WORK_MS) return;
         await yieldToScreen();
-        onProgress?.(fraction);
         restedAt = performance.now();
+        if (fraction < 1 && restedAt - reportedAt < REPORT_MS) return;
+        reportedAt = restedAt;
+        onProgress?.(fraction);
     };
 };
 

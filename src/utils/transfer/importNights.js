@@ -23,7 +23,7 @@ const SLEEPS_A_DAY_MAX = 40;
 export const importNights = async (text, phone, onProgress) => {
     const { source, records, refused } = await readRecords(
         text,
-        part(onProgress, 0, 0.6)
+        part(onProgress, 0, 0.4)
     );
     const order = settleDateOrder(records);
     const stored = indexNights(phone.nights);
@@ -56,7 +56,7 @@ export const importNights = async (text, phone, onProgress) => {
     await eachInSlices(
         records,
         (record) => tryRecord(record.line, refused, () => take(record)),
-        part(onProgress, 0.6, 1)
+        part(onProgress, 0.4, 1)
     );
     refused.sort((a, b) => a.line - b.line);
     return result;

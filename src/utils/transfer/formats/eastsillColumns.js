@@ -67,6 +67,7 @@ export const COLUMNS = [
     ["Snoozes", number, "snoozes"],
     ["Estimated stage at alarm", word, "summary.stageAtAlarm"],
     ["Microphone on", yesNo, "micUsed"],
+    ["Listened for (s)", number, "sounds.heardSec"],
     ["Snoring level (dBFS)", number, "sounds.snoreDb"],
     ["Talking (s)", number, "sounds.talkSec"],
     ["Other noise (s)", number, "sounds.noiseSec"],

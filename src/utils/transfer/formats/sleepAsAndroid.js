@@ -6,6 +6,9 @@ const EPOCH_MS_MIN = 1e11;
 // Marks a night typed in by hand, while "-1" is one minute awake.
 const NOT_MEASURED = "-1.0";
 
+const NAMED_COLUMNS_MAX = 16;
+const MOVEMENT_TAIL = new RegExp(`((?:,"[\\w:.-]+"){${NAMED_COLUMNS_MAX}}).*`, "g");
+
 const isTag = (word) => /^#[^#]/.test(word);
 
 /** Tags inside a sentence stay in the note too; those that the app appended do not. */
@@ -33,6 +36,11 @@ export const sleepAsAndroid = {
     marks: ["Tz", "Sched"],
     // A record can be followed by a line of noise levels, which starts with empty cells.
     isFiller: (row) => !(row.id || row.zone || row.start || row.end),
+    // Nine tenths of a file are movements and events, which are quicker cut than parsed.
+    narrow: (lines, places) =>
+        places.every(([, place]) => place < NAMED_COLUMNS_MAX)
+            ? lines.replace(MOVEMENT_TAIL, "$1")
+            : lines,
     read: (row) => {
         const id = readNumber(row.id);
         const roughStart = id > EPOCH_MS_MIN ? id : null;
