@@ -76,7 +76,7 @@
 
 .dev-body legend {
     padding: 0 0 4px;
-    color: #ffc15e;
+    color: #ffc46b;
     font-weight: 600;
 }
 

@@ -10,22 +10,21 @@
     color: rgb(255 255 255 / 0.9);
     color-scheme: dark;
     font:
-        17px Roboto_500Medium,
-        Roboto,
+        17px Roboto-Medium,
         system-ui,
         sans-serif;
     font-variant-numeric: tabular-nums;
 }
 
 .picker:focus-within {
-    outline: 2px solid #ffc15e;
+    outline: 2px solid #ffc46b;
 }
 
 .picker-large {
     align-self: center;
     padding: 8px 20px;
     border-radius: 20px;
-    font-size: clamp(40px, 14vw, 64px);
+    font-size: clamp(40px, 13vw, 60px);
 }
 
 .picker::-webkit-calendar-picker-indicator {

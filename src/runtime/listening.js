@@ -13,7 +13,7 @@ import { createClipKeeper } from "./clipKeeper";
 const PAUSE = 3 * SECOND;
 // After a pause, the app's own tone may still be dying away in the room.
 const ECHO_SEC = 0.5;
-const CLIP_STEPS_PER_BUFFER = 3;
+const CLIP_STEPS_PER_BUFFER = 2;
 const DISK_PATIENCE = 2 * SECOND;
 
 // A microphone that the system has muted gives exact zeros, which no room does.

@@ -43,3 +43,32 @@ for (const width of [320, 1280]) {
         expect(screen.height).toBeGreaterThan(350);
     });
 }
+
+test("the panel lists pending notifications, and fires one", async ({ app, page }) => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await app.open({ panel: true, alarms: [{ hour: 7 }] });
+    const pending = panelOf(page).getByRole("group", { name: "Pending" });
+    await expect(pending).toContainText("01-12 07:00 ring");
+
+    await pending.getByRole("button", { name: "fire" }).first().click();
+    await expect(page.getByRole("button", { name: /^Snooze/ })).toBeVisible();
+});
+
+test("ten years of sample nights outgrow localStorage, and are there after a reload", async ({
+    app,
+    page
+}) => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await app.open({ panel: true });
+    const countNights = () =>
+        page.evaluate(
+            () =>
+                Object.values(window.eastsill.store.getState().nights.months).flat()
+                    .length
+        );
+
+    await page.getByRole("button", { name: "Load 3650 sample nights" }).click();
+    await expect.poll(countNights, { timeout: 120_000 }).toBe(3650);
+    await app.reload();
+    await expect.poll(countNights, { timeout: 120_000 }).toBe(3650);
+});

@@ -1,5 +1,7 @@
-import { Path } from "react-native-svg";
+import { useTranslation } from "react-i18next";
+import { Path, Rect } from "react-native-svg";
 
+import ChartLabel from "@/components/Charts/ChartLabel";
 import { useStored } from "@/hooks/useStored";
 import { clipsKey } from "@/state/storage/keys";
 import { colors } from "@/theme";
@@ -9,10 +11,11 @@ import { markedSpans } from "@/utils/sound/clipLog";
 import { toMs } from "@/utils/time/units";
 
 const LANE = 6;
-const NARROWEST = 2;
+const NARROWEST = 3;
 
 /** A thin lane for each type of sound, 18 points in all from `y` down. */
 const SoundMarks = ({ night, x, y }) => {
+    const { t } = useTranslation();
     const { value: log } = useStored(clipsKey(night.id), SoundLog);
     if (!log) return null;
 
@@ -24,18 +27,33 @@ const SoundMarks = ({ night, x, y }) => {
         return `M${left} ${y + (SOUND_TYPES.indexOf(type) + 0.5) * LANE}h${width}`;
     };
 
-    return [...new Set(spans.map(({ type }) => type))].map((type) => (
-        <Path
-            key={type}
-            testID={`${type}-marks`}
-            d={spans
-                .filter((span) => span.type === type)
-                .map(stroke)
-                .join("")}
-            stroke={colors.sounds[type]}
-            strokeWidth={LANE - 1}
-        />
-    ));
+    return (
+        <>
+            <ChartLabel anchor="end" x={x(from) - 6} y={y + 13}>
+                {t("sounds.lane")}
+            </ChartLabel>
+            <Rect
+                x={x(from)}
+                y={y}
+                width={x(to) - x(from)}
+                height={SOUND_TYPES.length * LANE}
+                rx={3}
+                fill={colors.sheet}
+            />
+            {[...new Set(spans.map(({ type }) => type))].map((type) => (
+                <Path
+                    key={type}
+                    testID={`${type}-marks`}
+                    d={spans
+                        .filter((span) => span.type === type)
+                        .map(stroke)
+                        .join("")}
+                    stroke={colors.sounds[type]}
+                    strokeWidth={LANE}
+                />
+            ))}
+        </>
+    );
 };
 
 export default SoundMarks;

@@ -5,7 +5,7 @@ import { clipsOf } from "@/utils/sound/clipLog";
 import { hiss, recording } from "../../support/sounds";
 import { startTestApp } from "../../support/testApp";
 
-const BANG = recording(16, [{ atSec: 4, sound: hiss(2) }]).samples;
+const BANG = recording(30, [{ atSec: 4, sound: hiss(2) }]).samples;
 
 /** A Premium user who has just gone to bed, at 22:00. */
 export const startListeningNight = async ({ settings, ...options } = {}) => {
@@ -24,7 +24,7 @@ export const startListeningNight = async ({ settings, ...options } = {}) => {
         log,
         clips: () => (log() ? clipsOf(log(), id) : []),
         fileUris: () => [...app.services.files.contents.keys()],
-        /** 16 s of audio, with a 2 s noise 4 s in. */
+        /** 30 s of audio, with a 2 s noise 4 s in. */
         hearBang: () => app.services.microphone.hear(BANG)
     });
 };
