@@ -36,32 +36,31 @@ const LarkOwlScale = ({ midpoints, chronotype }) => {
 
     const draw = (plot) => {
         const x = linearScale([hours[0], hours.at(-1)], [plot.left, plot.right]);
-        const band = (from, to, fill, opacity) => (
+        const band = (from, to, fill) => (
             <Rect
                 x={x(from) + 1}
                 width={x(to) - x(from) - 2}
-                y={plot.top}
-                height={44}
-                rx={8}
+                y={plot.bottom - 8}
+                height={8}
+                rx={4}
                 fill={fill}
-                opacity={opacity}
             />
         );
         return (
             <>
-                <ChartLabel anchor="start" x={plot.left + 2} y={12}>
+                <ChartLabel anchor="start" x={plot.left + 2} y={plot.top + 10}>
                     {t("energy.chronotype.types.lark")}
                 </ChartLabel>
-                <ChartLabel anchor="end" x={plot.right - 2} y={12}>
+                <ChartLabel anchor="end" x={plot.right - 2} y={plot.top + 10}>
                     {t("energy.chronotype.types.owl")}
                 </ChartLabel>
-                {band(hours[0], LARK_BEFORE_MIN, colors.accent, 0.25)}
-                {band(LARK_BEFORE_MIN, OWL_AFTER_MIN, colors.sunset, 0.2)}
-                {band(OWL_AFTER_MIN, hours.at(-1), colors.solarNight, 0.55)}
+                {band(hours[0], LARK_BEFORE_MIN, colors.accent)}
+                {band(LARK_BEFORE_MIN, OWL_AFTER_MIN, colors.sunset)}
+                {band(OWL_AFTER_MIN, hours.at(-1), colors.solarNight)}
                 <MidpointLane
                     dots={nights.map(x)}
                     usual={chronotype && x(usual)}
-                    y={plot.top + 22}
+                    y={plot.bottom - 28}
                     color={colors.sleep}
                     usualColor={colors.accent}
                 />
@@ -87,7 +86,7 @@ const LarkOwlScale = ({ midpoints, chronotype }) => {
 
     return (
         <Group>
-            <Chart label={label} height={92} margin={{ top: 20, left: 14, right: 14 }}>
+            <Chart label={label} height={86} margin={{ top: 0, left: 14, right: 14 }}>
                 {draw}
             </Chart>
             <Legend items={items.filter(Boolean)} />
