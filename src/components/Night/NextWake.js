@@ -1,9 +1,7 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import Button from "@/components/Shared/Button";
 import Group from "@/components/Shared/Group";
 import Icon from "@/components/Shared/Icon";
 import Text from "@/components/Shared/Text";
@@ -14,27 +12,15 @@ import {
 } from "@/state/selectors/sessionSelectors";
 import { nameOf } from "@/utils/alarms/wording";
 
+import NoAlarm from "./NoAlarm";
+
 const NextWake = () => {
     const { t } = useTranslation();
     const format = useFormat();
     const ring = useSelector(selectTonightsRing);
     const smartFrom = useSelector(selectSmartWakeFrom);
 
-    if (!ring) {
-        return (
-            <Group gap="m" style={styles.centred}>
-                <Text variant="heading" tone="ember" center>
-                    {t("night.wake.none")}
-                </Text>
-                <Button
-                    variant="ember"
-                    icon="alarm-outline"
-                    title={t("night.wake.set")}
-                    onPress={() => router.push("/alarm/new")}
-                />
-            </Group>
-        );
-    }
+    if (!ring) return <NoAlarm />;
 
     const name = nameOf(t, ring);
     return (

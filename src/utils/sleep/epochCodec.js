@@ -59,9 +59,8 @@ export const packMinutes = (start, minutes) => ({
     minutes: minutes.map(packMinute).join("")
 });
 
-/** The minutes from index `from` on. */
-export const unpackMinutes = (packed, from = 0) =>
-    range(Math.max(0, from), countEpochs(packed)).map((index) =>
+export const unpackMinutes = (packed) =>
+    range(0, countEpochs(packed)).map((index) =>
         unpackMinute(packed.minutes.slice(index * DIGITS, (index + 1) * DIGITS))
     );
 
@@ -72,23 +71,6 @@ export const withMinute = (packed, index, minute) => ({
         packed.minutes.slice(0, index * DIGITS).padEnd(index * DIGITS, GAP) +
         packMinute(minute)
 });
-
-/** Packs Epochs in any order; minutes that are left out become gaps. Null for none. */
-export const packEpochs = (epochs) => {
-    if (!epochs.length) return null;
-    const times = epochs.map(({ t }) => toMs(t));
-    const start = times.reduce((first, time) => Math.min(first, time));
-    const minutes = [];
-    times.forEach((time, position) => {
-        const index = Math.round((time - start) / MINUTE);
-        if (!(index < EPOCHS_MAX)) throw new RangeError("Epochs span more than a week");
-        minutes[index] = epochs[position];
-    });
-    return packMinutes(
-        toIso(start),
-        Array.from(minutes, (minute) => minute ?? {})
-    );
-};
 
 /** One Epoch a minute. In a gap, `motion`, `noiseDb` and `stage` are null. */
 export const unpackEpochs = (packed, sessionId) => {
