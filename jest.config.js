@@ -1,3 +1,5 @@
+const expoPreset = require("jest-expo/jest-preset");
+
 const ESM_PACKAGES = ["uuid", "immer", "@reduxjs", "react-redux", "d3-", "suncalc"];
 const NATIVE_PACKAGES = [
     "(jest-)?react-native",
@@ -34,6 +36,7 @@ module.exports = {
             preset: "jest-expo",
             roots: ["<rootDir>/test/screens", "<rootDir>/test/platform"],
             moduleNameMapper,
+            transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
             transformIgnorePatterns: except([...NATIVE_PACKAGES, ...ESM_PACKAGES])
         }
     ]
