@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useFadeIn } from "@/hooks/useFadeIn";
-import { column, space } from "@/theme";
+import { colors, column, space } from "@/theme";
 import { CONTENT_FADE } from "@/timings";
 
 import ScreenHeader from "./ScreenHeader";
@@ -43,7 +43,12 @@ const Screen = ({ title, back, right, footer, tab, list, scrollRef, children }) 
                     contentContainerStyle={styles.content}
                     {...(list ?? { children })}
                 />
-                {footer && <View style={styles.footer}>{footer}</View>}
+                {footer && (
+                    <View style={styles.sill}>
+                        <View style={styles.footer}>{footer}</View>
+                    </View>
+                )}
+                {tab && !footer && <View style={styles.sill} />}
             </KeyboardAvoidingView>
         </Animated.View>
     );
@@ -58,6 +63,7 @@ const styles = StyleSheet.create({
         padding: space.l,
         paddingTop: space.xs
     },
+    sill: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
     footer: {
         ...column,
         gap: space.s,

@@ -31,11 +31,11 @@ const Slider = ({ label, value, valueText, min, max, step, onChange }) => {
                 aria-valuenow={value}
                 aria-valuetext={valueText}
                 accessibilityLabel={label}
-                value={value}
-                minimumValue={min}
-                maximumValue={max}
+                // The library takes a value of 0 for none, so the range starts there.
+                value={value - min}
+                maximumValue={max - min}
                 step={step}
-                onValueChange={onChange}
+                onValueChange={(fromMin) => onChange(min + fromMin)}
                 tapToSeek
                 thumbTintColor={colors.accent}
                 minimumTrackTintColor={colors.accent}

@@ -10,13 +10,13 @@ import HistoryGate from "@/components/Shared/HistoryGate";
 import IconButton from "@/components/Shared/IconButton";
 import PremiumGate from "@/components/Shared/PremiumGate";
 import Screen from "@/components/Shared/Screen";
-import SnoreTrendCard from "@/components/Sounds/SnoreTrendCard";
 import { useFeature } from "@/hooks/useFeature";
 import { selectHistoryStatus, selectNights } from "@/state/selectors/nightSelectors";
 import { selectVisibleNights } from "@/state/selectors/premiumSelectors";
 
 import NightRow from "./NightRow";
 import OlderNights from "./OlderNights";
+import SnoringLink from "./SnoringLink";
 import TrendCard from "./TrendCard";
 
 const addNight = () => router.push("/sleep/edit");
@@ -46,7 +46,7 @@ const SleepScreen = () => {
     const trends = (
         <Group gap="m">
             <TrendCard />
-            <SnoreTrendCard />
+            <SnoringLink />
         </Group>
     );
     const rest = (

@@ -4,7 +4,6 @@ import { useSelector } from "react-redux";
 
 import Card from "@/components/Shared/Card";
 import Choice from "@/components/Shared/Choice";
-import Stat from "@/components/Shared/Stat";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { selectToday } from "@/state/selectors/deviceSelectors";
@@ -14,7 +13,7 @@ import { nightTimes } from "@/utils/sleep/nightTimes";
 import { sleepTrend } from "@/utils/sleep/trend";
 import { clockDifference } from "@/utils/time/circular";
 
-import TrendChart from "./TrendChart";
+import TrendSeries from "./TrendSeries";
 
 const SPANS = [7, 28];
 
@@ -30,31 +29,12 @@ const TrendCard = () => {
         dayCount
     );
 
-    const series = [
-        {
-            name: t("sleep.trend.duration"),
-            mean: meanDurationMin,
-            valueOf: ({ asleepMin }) => asleepMin,
-            word: format.duration,
-            tickLabel: (minutes) => (minutes ? format.duration(minutes) : "0"),
-            color: colors.stages.light,
-            bars: true
-        },
-        {
-            name: t("sleep.trend.bedtime"),
-            mean: meanBedtimeMin,
-            // Measured from the mean, so that 23:50 and 00:10 are neighbours.
-            valueOf: ({ main }) =>
-                meanBedtimeMin +
-                clockDifference(meanBedtimeMin, nightTimes(main).bedMinute),
-            word: format.clock,
-            tickLabel: format.tick,
-            color: colors.stages.rem
-        }
-    ].filter(({ mean }) => mean !== null);
+    // Measured from the mean, so that 23:50 and 00:10 are neighbours.
+    const bedtimeOf = (night) =>
+        meanBedtimeMin + clockDifference(meanBedtimeMin, nightTimes(night).bedMinute);
 
     return (
-        <Card testID="sleep-trend">
+        <Card gap="s" testID="sleep-trend">
             <Choice
                 label={t("sleep.trend.span")}
                 options={SPANS.map((count) => ({
@@ -64,27 +44,25 @@ const TrendCard = () => {
                 value={dayCount}
                 onChange={setDayCount}
             />
-            {series.flatMap(({ name, valueOf, word, ...chart }) => {
-                const points = days.map((entry) => ({
-                    day: entry.day,
-                    value: valueOf(entry)
-                }));
-                const values = points.map(({ value }) => value);
-                const [low, high] = [Math.min(...values), Math.max(...values)].map(word);
-                return [
-                    <Stat
-                        key={name}
-                        label={name}
-                        value={word(chart.mean)}
-                        tone="accent"
-                    />,
-                    <TrendChart
-                        key={`${name} chart`}
-                        label={t("sleep.trend.chart", { low, high })}
-                        {...{ points, today, dayCount, ...chart }}
-                    />
-                ];
-            })}
+            <TrendSeries
+                bars
+                name={t("sleep.trend.duration")}
+                points={days.map(({ day, asleepMin }) => ({ day, value: asleepMin }))}
+                mean={meanDurationMin}
+                word={format.duration}
+                tickLabel={(minutes) => (minutes ? format.duration(minutes) : "0")}
+                color={colors.stages.light}
+                {...{ today, dayCount }}
+            />
+            <TrendSeries
+                name={t("sleep.trend.bedtime")}
+                points={days.map(({ day, main }) => ({ day, value: bedtimeOf(main) }))}
+                mean={meanBedtimeMin}
+                word={format.clock}
+                tickLabel={format.tick}
+                color={colors.stages.rem}
+                {...{ today, dayCount }}
+            />
             <Text variant="caption">
                 {days.length
                     ? t("sleep.trend.basis", { count: days.length })

@@ -28,6 +28,7 @@ const TrendChart = ({
     bars,
     tickLabel,
     tickUnit = 60,
+    height = 160,
     color
 }) => {
     const format = useFormat();
@@ -39,7 +40,7 @@ const TrendChart = ({
     const week = dayCount <= 7;
 
     return (
-        <Chart label={label} height={116} margin={MARGIN}>
+        <Chart label={label} height={height} margin={MARGIN}>
             {(plot) => {
                 const x = linearScale(
                     [days[0] - 0.5, today + 0.5],

@@ -87,13 +87,15 @@ export const createFormat = (t, { language, deviceTag = "", hour12, zone }) => {
                 .locale(locale)
                 .format(pattern);
         },
-        /** "7 h 12 min" */
+        /** "7 h 12 min", which never breaks between a number and its unit. */
         duration: (totalMinutes) => {
             const rounded = Math.round(totalMinutes);
             const [hours, minutes] = [Math.floor(rounded / 60), rounded % 60];
-            if (!hours) return t("common.duration.minutes", { minutes });
-            if (!minutes) return t("common.duration.hours", { hours });
-            return t("common.duration.hoursMinutes", { hours, minutes });
+            const parts = !hours ? "minutes" : minutes ? "hoursMinutes" : "hours";
+            return t(`common.duration.${parts}`, { hours, minutes }).replace(
+                /(\d) /g,
+                "$1\u00a0"
+            );
         },
         seconds: (seconds) =>
             t("common.duration.seconds", { seconds: Math.round(seconds) }),

@@ -49,7 +49,11 @@ test.each([
 
 test("durations, numbers and sizes", () => {
     const format = formatFor("en-GB");
-    expect([0, 59.6, 432].map(format.duration)).toEqual(["0 min", "1 h", "7 h 12 min"]);
+    expect([0, 59.6, 432].map(format.duration)).toEqual([
+        "0\u00a0min",
+        "1\u00a0h",
+        "7\u00a0h 12\u00a0min"
+    ]);
     expect(format.number(-12345.678, 1)).toBe("−12,345.7");
     expect(format.number(-0.01)).toBe("0");
     expect([4200, 2.5e6, 500e6].map(format.bytes)).toEqual(["4 kB", "2.5 MB", "500 MB"]);

@@ -1,0 +1,5 @@
+import SnoringScreen from "@/components/Sleep/SnoringScreen";
+
+export default function Route() {
+    return <SnoringScreen />;
+}

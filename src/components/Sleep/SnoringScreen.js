@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import EmptyState from "@/components/Shared/EmptyState";
+import HistoryGate from "@/components/Shared/HistoryGate";
+import PremiumGate from "@/components/Shared/PremiumGate";
+import Screen from "@/components/Shared/Screen";
+import SnoreTrendCard from "@/components/Sounds/SnoreTrendCard";
+import { selectSnoreTrend } from "@/state/selectors/clipSelectors";
+
+const SnoringScreen = () => {
+    const { t } = useTranslation();
+    const { nights } = useSelector(selectSnoreTrend);
+
+    return (
+        <Screen back="/sleep" title={t("sleep.snoring.title")}>
+            <PremiumGate feature="sounds">
+                <HistoryGate>
+                    {nights.length ? (
+                        <SnoreTrendCard />
+                    ) : (
+                        <EmptyState
+                            icon="mic-outline"
+                            title={t("sleep.empty.title")}
+                            body={t("sleep.snoring.none")}
+                        />
+                    )}
+                </HistoryGate>
+            </PremiumGate>
+        </Screen>
+    );
+};
+
+export default SnoringScreen;
