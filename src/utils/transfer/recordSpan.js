@@ -31,7 +31,7 @@ const zoneOf = (record, order, deviceZone) => {
 const instantsOf = (stamp, order, zone) => {
     if (stamp.ms !== undefined) return [stamp.ms];
     return stamp.offsetMin === null
-        ? instantsAt(stamp[order], stamp.minute, zone)
+        ? instantsAt(stamp.days[order], stamp.minute, zone)
         : [wallMs(stamp, order) - stamp.offsetMin * MINUTE];
 };
 
@@ -40,7 +40,7 @@ const instantsOf = (stamp, order, zone) => {
  * of a repeated hour, since real files give a length of 0 to whole nights.
  */
 export const spanOf = (record, order, deviceZone) => {
-    if (record.start[order] === null || record.end[order] === null) {
+    if ([record.start, record.end].some(({ days }) => days?.[order] === null)) {
         throw new Refusal("dateOrder");
     }
     const zone = zoneOf(record, order, deviceZone);

@@ -4,8 +4,8 @@ import { readNumber } from "./cells";
 import { Refusal, quoted } from "./refusal";
 
 // A stamp is what a cell says of a moment: `{ ms }`, or a clock reading
-// `{ dayFirst, monthFirst, minute, offsetMin }`. The two days are the date read each way
-// round: they differ only for the likes of 03/04/2026, and are null where it cannot be.
+// `{ days, minute, offsetMin }`. `days` has the date read in each of three orders: day, month
+// and year first. They differ for the likes of 03/04/2026, and are null where it cannot be.
 
 const STAMP_MAX_CHARS = 60;
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
@@ -31,21 +31,26 @@ const toDay = (year, month, date) => {
 
 const monthNamed = (word) => MONTHS.indexOf(word.slice(0, 3)) + 1;
 
+const inAnyOrder = (day) => [day, day, day];
+
 const readDays = (text) => {
     const parts = text.replace(WEEKDAY, "").match(DATE_PARTS);
-    if (parts?.length !== 3) return [null];
+    if (parts?.length !== 3) return inAnyOrder(null);
     const [first, second, third] = parts;
-    if (monthNamed(first)) return [toDay(third, monthNamed(first), second)];
-    if (first.length === 4) return [toDay(first, monthNamed(second) || second, third)];
-    if (monthNamed(second)) return [toDay(third, monthNamed(second), first)];
+    if (monthNamed(first)) return inAnyOrder(toDay(third, monthNamed(first), second));
+    if (first.length === 4)
+        return inAnyOrder(toDay(first, monthNamed(second) || second, third));
+    if (monthNamed(second)) return inAnyOrder(toDay(third, monthNamed(second), first));
     // No country puts the month first in a date with dots.
-    if (text.includes(".")) return [toDay(third, second, first)];
-    return [toDay(third, second, first), toDay(third, first, second)];
+    if (text.includes(".")) return inAnyOrder(toDay(third, second, first));
+    // Sleep Cycle writes some dates as 26-08-25.
+    const yearFirst = text.includes("-") ? toDay(first, second, third) : null;
+    return [toDay(third, second, first), toDay(third, first, second), yearFirst];
 };
 
 const fromClock = (match) => {
     const [, date, hours, minutes, fullSeconds = "0", half, utc, sign, ...ahead] = match;
-    const [dayFirst, monthFirst = dayFirst] = readDays(date);
+    const days = readDays(date);
     const seconds = Number(fullSeconds.replace(",", "."));
     const hour = half ? (hours % 12) + (half === "p" ? 12 : 0) : Number(hours);
     const minute = hour * 60 + Number(minutes) + seconds / 60;
@@ -53,14 +58,12 @@ const fromClock = (match) => {
         ? Number(`${sign}1`) * (ahead[0] * 60 + Number(ahead[1] ?? 0))
         : 0;
     const isReal =
-        (dayFirst ?? monthFirst) !== null &&
+        days.some((day) => day !== null) &&
         !(half && hours > 12) &&
         Math.max(minutes, seconds) < 60 &&
         minute <= DAY_MIN &&
         Math.abs(offset) <= 14 * 60;
-    return isReal
-        ? { dayFirst, monthFirst, minute, offsetMin: sign || utc ? offset : null }
-        : null;
+    return isReal ? { days, minute, offsetMin: sign || utc ? offset : null } : null;
 };
 
 const fromNumber = (number) => {
@@ -69,7 +72,7 @@ const fromNumber = (number) => {
         return { ms: Math.round(number) };
     const day = Math.floor(number) - SERIAL_1970;
     const minute = Math.round((number % 1) * DAY_MIN * 60) / 60;
-    return { dayFirst: day, monthFirst: day, minute, offsetMin: null };
+    return { days: inAnyOrder(day), minute, offsetMin: null };
 };
 
 /** Reads a date and time as apps and spreadsheets spell them, or throws a Refusal. */
@@ -84,5 +87,5 @@ export const readStamp = (cell) => {
 };
 
 /** A clock reading as if it were UTC; NaN where the date cannot be read in that order. */
-export const wallMs = (stamp, order) =>
-    stamp.ms ?? (stamp[order] ?? NaN) * DAY + Math.round(stamp.minute * MINUTE);
+export const wallMs = (stamp, order = 0) =>
+    stamp.ms ?? (stamp.days[order] ?? NaN) * DAY + Math.round(stamp.minute * MINUTE);

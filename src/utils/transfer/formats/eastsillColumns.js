@@ -29,7 +29,7 @@ const time = {
     read: (cell) => {
         const stamp = readStamp(cell);
         if (typeof stamp.offsetMin !== "number") return cell;
-        return toIso(wallMs(stamp, "dayFirst") - stamp.offsetMin * MINUTE || 0);
+        return toIso(wallMs(stamp) - stamp.offsetMin * MINUTE || 0);
     }
 };
 
