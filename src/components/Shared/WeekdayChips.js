@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import { useFormat } from "@/hooks/useFormat";
 import { selectFirstWeekday } from "@/state/selectors/deviceSelectors";
+import { TARGET, space } from "@/theme";
 import { weekFrom } from "@/utils/time/week";
 
 import Chip from "./Chip";
@@ -12,6 +14,9 @@ import Group from "./Group";
 const WeekdayChips = ({ label, value, onChange }) => {
     const format = useFormat();
     const week = weekFrom(useSelector(selectFirstWeekday));
+    // Where seven targets do not fit in a row, they stand as four and three.
+    const [narrow, setNarrow] = useState(false);
+    const measure = ({ nativeEvent: { layout } }) => setNarrow(layout.width < 7 * TARGET);
 
     const flip = (day) =>
         onChange(
@@ -21,7 +26,14 @@ const WeekdayChips = ({ label, value, onChange }) => {
         );
 
     return (
-        <Group row wrap style={styles.week} role="group" aria-label={label}>
+        <Group
+            row
+            wrap
+            style={narrow ? styles.rows : styles.week}
+            onLayout={measure}
+            role="group"
+            aria-label={label}
+        >
             {week.map((day) => (
                 <Chip
                     key={day}
@@ -29,7 +41,7 @@ const WeekdayChips = ({ label, value, onChange }) => {
                     aria-label={format.weekday(day, "long")}
                     selected={value.includes(day)}
                     onPress={() => flip(day)}
-                    style={styles.day}
+                    style={[styles.day, narrow && styles.quarter]}
                 />
             ))}
         </Group>
@@ -37,8 +49,10 @@ const WeekdayChips = ({ label, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-    week: { gap: 2 },
-    day: { flexGrow: 1, paddingHorizontal: 0 }
+    week: { gap: 0, justifyContent: "space-between" },
+    rows: { gap: space.xs },
+    day: { width: "13.6%", paddingHorizontal: 0 },
+    quarter: { width: "23.6%" }
 });
 
 export default WeekdayChips;
