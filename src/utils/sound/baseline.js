@@ -29,5 +29,8 @@ export const createBaseline = (bandCount, floor) => {
         return most;
     };
 
-    return { add, rise };
+    const allRoseBy = (powers, ratio) =>
+        powers.every((power, band) => power > ratio * usual[band]);
+
+    return { add, rise, allRoseBy };
 };

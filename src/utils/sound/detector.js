@@ -1,6 +1,5 @@
 import { BREATH_TICKS, LONGEST_EVENT_TICKS, createBurstJoiner } from "./bursts";
 import { createGate } from "./gate";
-import { createJobQueue } from "./jobs";
 import { TICKS_PER_SEC, meanPower, toDb } from "./level";
 import { createSampleRing } from "./sampleRing";
 import { createTagger } from "./tagger";
@@ -29,13 +28,12 @@ function* toClipSamples(samples) {
 export const createDetector = (
     sampleRate,
     offsetSec,
-    { networks, onPower, onEvent, wantsClip }
+    { networks, jobs, onPower, onEvent, wantsClip }
 ) => {
     const tickSize = Math.floor(sampleRate / TICKS_PER_SEC);
     const ring = createSampleRing((networks ? HELD_TICKS : 1) * tickSize);
     const gate = createGate(sampleRate, tickSize);
     const tag = createTagger(networks, sampleRate);
-    const jobs = createJobQueue();
     let tick = 0;
     let filled = 0;
 
@@ -93,15 +91,10 @@ export const createDetector = (
         }
     };
 
-    const flush = () => {
-        joiner.close();
-        jobs.advance(Infinity);
-    };
-
     return {
         sampleRate,
         push,
-        flush,
+        interrupt: joiner.close,
         elapsedSec: () => secondsAt(tick + filled / tickSize)
     };
 };

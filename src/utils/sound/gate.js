@@ -4,8 +4,11 @@ import { createResampler } from "./resample";
 import { ANALYSIS_RATE, BAND_COUNT, FRAME_SIZE, spectrumAt } from "./spectrum";
 
 const LOUD = fromDb(15);
+// A burst that has begun lasts until it falls under this, so that it does not flicker.
+const STILL_LOUD = fromDb(9);
 // Under this rise in the probe, a spectrum is not worth its cost.
-const STIRRED = fromDb(5);
+const STIRRED = fromDb(4.5);
+const EVEN = fromDb(3.5);
 const PROBE_SEC = 0.02;
 const WARM_UP_TICKS = 5;
 const TICKS_PER_READING = 3 * TICKS_PER_SEC;
@@ -29,6 +32,7 @@ export const createGate = (sampleRate, tickSize) => {
     const lull = new Float32Array(tickSize);
     let lullPower = Infinity;
     let heard = 0;
+    let loud = false;
 
     const bandsAt = (tick, from) =>
         spectrumAt(resample(tick, from, from + FRAME_SIZE), 0).bands;
@@ -49,9 +53,15 @@ export const createGate = (sampleRate, tickSize) => {
     };
 
     const isLoud = (tick) => {
+        const needed = loud ? STILL_LOUD : LOUD;
         const rise = coarse.rise(powers);
         if (rise < STIRRED) return false;
-        return rise > LOUD || fine.rise(bandsAt(tick, lastFrame)) > LOUD;
+        if (rise > needed) return true;
+        // An even rise hides nothing under a hum, and narrow bands would only add flicker.
+        if (coarse.allRoseBy(powers, rise / EVEN)) return false;
+        // A near miss earns a look at the whole tick, and not only at its end.
+        const frames = rise > STILL_LOUD ? [lastFrame, lastFrame >> 1, 0] : [lastFrame];
+        return frames.some((from) => fine.rise(bandsAt(tick, from)) > needed);
     };
 
     /** `{ power, loud }` for a tick's samples, or null when they hold no audio. */
@@ -59,7 +69,7 @@ export const createGate = (sampleRate, tickSize) => {
         probe(tick, tickSize - probeSize, tickSize, stride, powers);
         const power = powers[0];
         if (!(power > DEAD)) return null;
-        const loud = heard >= WARM_UP_TICKS && isLoud(tick);
+        loud = heard >= WARM_UP_TICKS && isLoud(tick);
         learnRoom(tick);
         return { power, loud };
     };

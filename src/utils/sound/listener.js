@@ -1,4 +1,5 @@
 import { createDetector } from "./detector";
+import { createJobQueue } from "./jobs";
 import { toDb } from "./level";
 import { checkSampleRate } from "./resample";
 import { trainedNetworks } from "./weights";
@@ -16,6 +17,7 @@ export const createListener = ({
     classify = true,
     networks = classify ? trainedNetworks() : null
 }) => {
+    const jobs = createJobQueue();
     let detector = null;
     let totalPower = 0;
     let ticks = 0;
@@ -25,18 +27,25 @@ export const createListener = ({
         ticks++;
     };
 
-    /** Ends the sound under way, and reports every event that is still waiting. */
-    const flush = () => detector?.flush();
+    /** Ends the sound under way, so that it is not joined to one after a pause. */
+    const interrupt = () => detector?.interrupt();
+
+    /** For the end of the stream: reports every event that is left, however long it takes. */
+    const flush = () => {
+        interrupt();
+        jobs.advance(Infinity);
+    };
 
     /** Takes a Float32Array of any length. */
     const push = (samples, sampleRate) => {
         if (!detector || detector.sampleRate !== sampleRate) {
             checkSampleRate(sampleRate);
             // A new rate means another microphone, so the room is learnt afresh.
-            flush();
+            interrupt();
             const offsetSec = detector?.elapsedSec() ?? 0;
             detector = createDetector(sampleRate, offsetSec, {
                 networks,
+                jobs,
                 onPower,
                 onEvent,
                 wantsClip

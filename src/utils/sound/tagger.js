@@ -37,6 +37,8 @@ export const createTagger = (networks, sampleRate) => {
     let unheard = 0;
 
     function* tag({ powers, continues }, excerpts) {
+        // The last few seconds of an episode may hold only the end of a breath.
+        if (continues && powers.length < EXCERPT_TICKS) return lastType;
         const rhythm = breathRhythm(powers);
         // Snoring that keeps its beat is only checked now and then, to save the battery.
         const stillSnoring = continues && lastType === "snore" && rhythm >= STEADY_RHYTHM;

@@ -78,6 +78,15 @@ describe("the tagger", () => {
         expect(typeFor([0, -5, 2], BREATHS)).toBe("noise");
     });
 
+    test("gives the short tail of an episode the episode's type, unheard", () => {
+        const tag = createTagger(saying([0, 5, 0]), 16_000);
+        finish(job(tag, DRONE));
+        expect(job(tag, DRONE.slice(0, 12), true).next()).toEqual({
+            done: true,
+            value: "talk"
+        });
+    });
+
     test("checks steady snoring every two minutes, and at once when the beat goes", () => {
         const tag = createTagger(saying([5, 0, 0]), 16_000);
         const isHeard = (powers, part) => {

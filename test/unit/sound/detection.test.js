@@ -30,8 +30,15 @@ describe("the gate", () => {
     test.each([-75, -55, -35])("wants 15 dB over a room at %i dB", (roomDb) => {
         const over = (db) =>
             eventsIn(12, [{ atSec: 4, sound: hiss(2), db: roomDb + db }], { roomDb });
-        expect(over(7)).toEqual([]);
+        expect(over(12)).toEqual([]);
         expect(over(17)).toMatchObject([{ startSec: 4, endSec: 6 }]);
+    });
+
+    test("holds a burst that has begun until it has nearly died away", () => {
+        const faint = { atSec: 4, sound: hiss(2), db: -54 };
+        const onset = { atSec: 4, sound: hiss(0.2, 6), db: -45 };
+        expect(eventsIn(12, [onset])).toEqual([]);
+        expect(eventsIn(12, [onset, faint])).toMatchObject([{ startSec: 4, endSec: 6 }]);
     });
 
     test("works band by band, so a fan's hum does not hide a snore", () => {

@@ -95,6 +95,16 @@ describe("the stream", () => {
         }
     );
 
+    test("keeps sounds on either side of a pause apart, with no work at the pause", () => {
+        const { play, interrupt, flush, events } = start();
+        play(recording(11, SNORES_THEN_TALK.slice(0, 1)));
+        interrupt();
+        expect(events).toEqual([]);
+        play(recording(5, [{ atSec: 1, sound: speech(3) }]));
+        flush();
+        expect(events.map(({ type }) => type)).toEqual(["snore", "talk"]);
+    });
+
     test("reports an event without a flush, and only once", () => {
         const { play, flush, events } = start();
         play(recording(30, [{ atSec: 2, sound: speech(3) }]));
