@@ -2,8 +2,6 @@ const { defineConfig } = require("@playwright/test");
 
 const { contextOptions, launchOptions } = require("./test/support/browserOptions");
 
-const { port } = new URL(contextOptions.baseURL);
-
 module.exports = defineConfig({
     testDir: "test/browser",
     tsconfig: "jsconfig.json",
@@ -18,11 +16,5 @@ module.exports = defineConfig({
         contextOptions,
         launchOptions: launchOptions()
     },
-    webServer: process.env.APP_URL
-        ? undefined
-        : {
-              command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`,
-              url: contextOptions.baseURL,
-              timeout: 120_000
-          }
+    globalSetup: "./test/support/browserSetup.js"
 });

@@ -50,7 +50,7 @@ const Scrubber = ({ share, onChange, label, valueText, inset }) => {
 };
 
 const styles = StyleSheet.create({
-    area: { position: "absolute" },
+    area: { position: "absolute", userSelect: "none" },
     line: {
         width: 2,
         height: "100%",

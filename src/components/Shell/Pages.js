@@ -9,6 +9,8 @@ import ScreenFailure from "./ScreenFailure";
 const OPTIONS = {
     headerShown: false,
     animation: "fade",
+    // Sliders and the timeline are dragged sideways, so only the edge swipes back.
+    fullScreenGestureEnabled: false,
     contentStyle: { backgroundColor: colors.night }
 };
 
