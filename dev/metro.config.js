@@ -1,7 +1,9 @@
 const { getDefaultConfig } = require("expo/metro-config");
-const { resolve } = require("node:path");
+
+const phone = require("../metro.config");
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = [resolve(__dirname, "..")];
+config.watchFolders = [phone.projectRoot];
+config.resolver.blockList = phone.resolver.blockList;
 
 module.exports = config;

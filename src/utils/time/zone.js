@@ -1,8 +1,9 @@
-// The full data set: the trimmed builds stop within a few years, and from then on every
-// summer alarm would be an hour late.
-import moment from "moment-timezone";
+import moment from "moment-timezone/moment-timezone";
 
+import zones from "../../../assets/zones.json";
 import { DAY, MINUTE } from "./units";
+
+moment.tz.load(zones);
 
 const FIXED_ZONE = /^(?:UTC|GMT)([+-])(\d\d):?(\d\d)$/;
 const rules = new Map();
