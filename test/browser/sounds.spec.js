@@ -6,6 +6,7 @@ import { SECOND, toMs } from "@/utils/time/units";
 import { expect, test } from "../support/browser";
 import { launchApp } from "../support/browserApp";
 import { recording, repeated, snore } from "../support/sounds";
+import { openTab, tap } from "../support/taps";
 
 const NIGHT = {
     id: "heard",
@@ -23,7 +24,7 @@ const eventAt = (type, time) => {
 const openNightWithTwoClips = async (app) => {
     await app.open({ premium: true, nights: [NIGHT] });
     await app.addClips(NIGHT.id, [eventAt("snore", "01:20"), eventAt("talk", "04:05")]);
-    await app.page.getByRole("tab", { name: "Sleep" }).click();
+    await openTab(app.page, "Sleep");
     await app.page.getByTestId("night-row").click();
     const clips = app.page
         .getByRole("list", { name: "Sound clips" })
@@ -44,7 +45,7 @@ const swipeLeft = async (page, row, distance) => {
 test("acceptance 8: Clip playback and delete", async ({ app, page }) => {
     const clips = await openNightWithTwoClips(app);
 
-    await page.getByRole("button", { name: "Play: Snoring at 01:20, 6 s" }).click();
+    await tap(page, "Play: Snoring at 01:20");
     await expect
         .poll(async () => (await app.playing())?.positionSec ?? 0)
         .toBeGreaterThan(0);
@@ -88,7 +89,7 @@ test("the timeline marks events, and the trend compares tagged nights", async ({
 }) => {
     await app.open({ premium: true, nights: 60, path: "/sleep" });
 
-    await page.getByRole("button", { name: "What makes a difference" }).click();
+    await tap(page, "Snoring trend");
     await expect(page.getByTestId("tag-comparison").first()).toContainText(
         /Alcohol.*min more/
     );
@@ -97,6 +98,7 @@ test("the timeline marks events, and the trend compares tagged nights", async ({
         "not a calibrated reading"
     );
 
+    await tap(page, "Back");
     await page.getByTestId("night-row").first().click();
     await expect(page.getByTestId("snore-marks")).toHaveAttribute("d", /^(M[^M]+){3}$/);
 });
@@ -108,7 +110,6 @@ test("snoring played into the microphone ends as a playable clip", async () => {
     ]);
     writeFileSync(microphoneFile, encodeWav(toInt16(samples), sampleRate));
     const app = await launchApp({ microphoneFile });
-    const press = (name) => app.page.getByRole("button", { name }).first().click();
 
     try {
         await app.open({
@@ -116,12 +117,11 @@ test("snoring played into the microphone ends as a playable clip", async () => {
             settings: { windDownMin: 0 },
             alarms: [{ hour: 7 }]
         });
-        await press("Go to bed");
+        await tap(app.page, "Go to bed");
         await expect.poll(() => app.files("clips"), { timeout: 120_000 }).not.toEqual([]);
-        await press("Stop tracking");
-        await press("Stop and save");
+        await tap(app.page, "Stop tracking", "Stop and save");
 
-        await press("Play: Snoring");
+        await app.page.getByRole("button", { name: "Play: Snoring" }).first().click();
         await expect
             .poll(async () => (await app.playing())?.positionSec ?? 0)
             .toBeGreaterThan(1);

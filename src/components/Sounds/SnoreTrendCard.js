@@ -6,7 +6,6 @@ import Card from "@/components/Shared/Card";
 import Choice from "@/components/Shared/Choice";
 import Stat from "@/components/Shared/Stat";
 import Text from "@/components/Shared/Text";
-import { useFeature } from "@/hooks/useFeature";
 import { useSoundFormat } from "@/hooks/useSoundFormat";
 import { selectSnoreTrend } from "@/state/selectors/clipSelectors";
 
@@ -18,10 +17,8 @@ const MEASURES = ["minutes", "db"];
 const SnoreTrendCard = () => {
     const { t } = useTranslation();
     const word = useSoundFormat();
-    const { allowed } = useFeature("sounds");
     const { nights, averages, comparisons } = useSelector(selectSnoreTrend);
     const [chosen, choose] = useState("minutes");
-    if (!allowed || !nights.length) return null;
 
     const measure = averages.db === null ? "minutes" : chosen;
     const points = nights
@@ -50,14 +47,16 @@ const SnoreTrendCard = () => {
             {measure === "db" && (
                 <Text variant="caption">{t("sounds.loudness.note")}</Text>
             )}
-            <TagComparisons comparisons={comparisons} />
         </>
     );
 
     return (
-        <Card icon="mic" title={t("sounds.types.snore")} testID="snore-trend">
-            {trend || <Text tone="muted">{t("sounds.trend.silent")}</Text>}
-        </Card>
+        <>
+            <Card testID="snore-trend">
+                {trend || <Text tone="muted">{t("sounds.trend.silent")}</Text>}
+            </Card>
+            <TagComparisons comparisons={comparisons} />
+        </>
     );
 };
 

@@ -1,15 +1,12 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Icon from "@/components/Shared/Icon";
-import Row from "@/components/Shared/Row";
+import Card from "@/components/Shared/Card";
 import Text from "@/components/Shared/Text";
 
 import TagComparison from "./TagComparison";
 
 const TagComparisons = ({ comparisons }) => {
     const { t } = useTranslation();
-    const [isOpen, setOpen] = useState(false);
     const longestMin = Math.max(
         1,
         ...comparisons.flatMap(({ withTag, withoutTag }) => [
@@ -19,36 +16,20 @@ const TagComparisons = ({ comparisons }) => {
     );
 
     return (
-        <>
-            <Row
-                icon="pricetags-outline"
-                title={t("sounds.compare.title")}
-                aria-expanded={isOpen}
-                right={
-                    <Icon
-                        name={isOpen ? "chevron-up" : "chevron-down"}
-                        size={18}
-                        tone="muted"
-                    />
-                }
-                onPress={() => setOpen(!isOpen)}
-            />
-            {isOpen &&
-                comparisons.map((comparison) => (
-                    <TagComparison
-                        key={comparison.tag}
-                        {...comparison}
-                        longestMin={longestMin}
-                    />
-                ))}
-            {isOpen && (
-                <Text variant="caption">
-                    {comparisons.length
-                        ? t("sounds.compare.basis")
-                        : t("sounds.compare.hint")}
-                </Text>
-            )}
-        </>
+        <Card icon="pricetags" title={t("sounds.compare.title")}>
+            {comparisons.map((comparison) => (
+                <TagComparison
+                    key={comparison.tag}
+                    {...comparison}
+                    longestMin={longestMin}
+                />
+            ))}
+            <Text variant="caption">
+                {comparisons.length
+                    ? t("sounds.compare.basis")
+                    : t("sounds.compare.hint")}
+            </Text>
+        </Card>
     );
 };
 
