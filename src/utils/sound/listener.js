@@ -62,5 +62,5 @@ export const createListener = ({
         return level;
     };
 
-    return { push, flush, takeNoiseDb };
+    return { push, interrupt, flush, takeNoiseDb };
 };
