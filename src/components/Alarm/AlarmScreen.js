@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import GoToBedBar from "@/components/Night/GoToBedBar";
 import TravelQuestion from "@/components/Place/TravelQuestion";
+import AlarmAdvice from "@/components/Ringing/AlarmAdvice";
+import TrackFailureNote from "@/components/Ringing/TrackFailureNote";
 import Card from "@/components/Shared/Card";
 import Screen from "@/components/Shared/Screen";
 import { selectPlace } from "@/state/selectors/settingsSelectors";
@@ -18,10 +21,12 @@ const AlarmScreen = () => {
     const place = useSelector(selectPlace);
 
     return (
-        <Screen tab title={t("common.tabs.alarm")}>
+        <Screen tab title={t("common.tabs.alarm")} footer={<GoToBedBar />}>
             <AlarmNotices />
+            <TrackFailureNote />
             <TravelQuestion />
             {place ? <SunriseCard /> : <NoPlaceCard />}
+            <AlarmAdvice />
             <ClassicAlarms />
             <Card gap="s">
                 <PauseRow />

@@ -49,19 +49,19 @@ const SunriseCard = () => {
         >
             <WakeTime wake={wake} />
             <NextRing source="sunrise" name={t("alarm.sunrise.title")} repeats />
-            <LimitsOffer />
             <SunArc wakeAt={wake.at} armed={sunriseEnabled} />
             <SunriseTimes />
             <View style={styles.place}>
                 <PlaceRow />
             </View>
+            <LimitsOffer />
             <PolarQuestion {...question} />
         </Card>
     );
 };
 
 const styles = StyleSheet.create({
-    card: { paddingVertical: space.s },
+    card: { paddingTop: space.s, paddingBottom: space.m },
     place: {
         paddingTop: space.s,
         borderTopWidth: StyleSheet.hairlineWidth,

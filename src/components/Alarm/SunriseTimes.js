@@ -34,13 +34,13 @@ const SunriseTimes = () => {
                                 value={
                                     borrowed
                                         ? t("alarm.sunrise.none.short")
-                                        : format.clock(minute)
+                                        : format.clock(minuteThere)
                                 }
                             />
                             {!borrowed && minuteThere !== minute && (
                                 <Text variant="caption">
-                                    {t("alarm.sunrise.there", {
-                                        time: format.clock(minuteThere)
+                                    {t("alarm.sunrise.here", {
+                                        time: format.clock(minute)
                                     })}
                                 </Text>
                             )}

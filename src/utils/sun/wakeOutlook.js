@@ -1,18 +1,13 @@
-import { sunriseWake } from "@/utils/alarms/sunriseWake";
+import { clockMinuteOn, sunriseWake } from "@/utils/alarms/sunriseWake";
 import { range } from "@/utils/numbers";
 import { dateToDay, dayToDate, weekdayOf } from "@/utils/time/calendar";
-import { DAY, MINUTE } from "@/utils/time/units";
-import { localDay, offsetAt } from "@/utils/time/zone";
+import { localDay } from "@/utils/time/zone";
 
 import { sunDay } from "./sunDay";
 
 const MONTH_DAYS = 30;
 const TOO_EARLY_MIN = 5 * 60;
 const TOO_LATE_MIN = 9 * 60;
-
-/** Below 0 or past 1440 on a neighbouring date, so that a curve never jumps at midnight. */
-const minuteOn = (day, ms, zone) =>
-    Math.round((ms + offsetAt(ms, zone) - day * DAY) / MINUTE);
 
 /** The first `sunriseWake` still to come, on one of the repeat days if there are any. */
 export const nextWake = (settings, now, zone) => {
@@ -30,8 +25,8 @@ export const wakeDays = (settings, today, count, zone) =>
         const { at, sunrise, noSunrise } = sunriseWake(settings, day, zone);
         return {
             day,
-            wakeMin: minuteOn(day, at, zone),
-            sunriseMin: noSunrise ? null : minuteOn(day, sunrise, zone)
+            wakeMin: clockMinuteOn(day, at, zone),
+            sunriseMin: noSunrise ? null : clockMinuteOn(day, sunrise, zone)
         };
     });
 
