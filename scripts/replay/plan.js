@@ -8,12 +8,18 @@ import { toIso, toMs } from "@/utils/time/units";
 
 import { readInputs } from "./readInputs";
 
+const withIds = (alarms) => alarms.map((alarm, n) => ({ id: `alarm-${n}`, ...alarm }));
+
 const Input = v.object({
     now: instant,
     platform: v.picklist(Object.keys(CAP)),
     zone: Setup.entries.zone,
     settings: v.optional(Setup.entries.settings, {}),
-    alarms: v.optional(Setup.entries.alarms, [])
+    alarms: v.pipe(
+        v.optional(v.array(v.looseObject({})), []),
+        v.transform(withIds),
+        Setup.entries.alarms
+    )
 });
 
 const planFor = ({ now: iso, platform, ...setup }) => {

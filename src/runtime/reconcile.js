@@ -12,7 +12,7 @@ const farthest = (items) =>
  */
 export const reconcile = async ({ clock, scheduler }, job) => {
     const { pending, wanted, cap, mayArm, mustKeep, isOutdated } = job;
-    const steps = stepsBetween(pending, wanted);
+    const steps = stepsBetween(pending, wanted, clock.now());
     const armed = new Set(pending);
     const notArmed = [];
     let refused = !mayArm;

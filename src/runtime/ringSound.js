@@ -44,7 +44,7 @@ export const createRingSound = ({ store, services: { audio, speaker } }) => {
                 () => false
             );
         const isTone = TONE_IDS.includes(wish.soundId);
-        const track = store.getState().sounds?.find(({ id }) => id === wish.soundId);
+        const track = store.getState().sounds.find(({ id }) => id === wish.soundId);
         const source = isTone
             ? { tone: wish.soundId }
             : track && { fileUri: track.fileUri };

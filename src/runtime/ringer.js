@@ -30,13 +30,18 @@ export const startRinger = (context) => {
     const follow = () => {
         cancelTimer();
         if (!isLive) return;
-        const { active } = store.getState().ring;
+        const {
+            device,
+            ring: { active }
+        } = store.getState();
         if (!active) return sound.hush();
 
         const { soundId, gradual } = active.occurrence;
         const { phase, left, volume } = ringCycle(clock.now() - active.startedAt);
         if (phase === "over") return store.dispatch(giveUpRing());
-        if (phase === "ringing") sound.ring(soundId, gradual ? volume : 1);
+        // Android stops timers in the background, which would leave the volume half risen.
+        const rises = gradual && (device.foreground || device.platform !== "android");
+        if (phase === "ringing") sound.ring(soundId, rises ? volume : 1);
         else sound.hush();
         cancelTimer = clock.after(
             Math.min(left, volume < 1 ? RISE_STEP : CHECK_EVERY),
@@ -66,6 +71,7 @@ export const startRinger = (context) => {
 
     const stops = [
         followState(listen, [(state) => state.ring.active], onRingChange),
+        followState(listen, [(state) => state.device.foreground], follow),
         startAlarmClock(context),
         scheduler.onDue((payload) => store.dispatch(receiveNotification(payload))),
         scheduler.onResponse(answer)

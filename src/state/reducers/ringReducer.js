@@ -3,7 +3,7 @@ import * as v from "valibot";
 
 import { isTest, merge, partsOf, sharePart, snoozeOf } from "@/utils/alarms/occurrence";
 import { Ring } from "@/utils/model/ring";
-import { HOUR, MINUTE } from "@/utils/time/units";
+import { DAY, HOUR, MINUTE } from "@/utils/time/units";
 
 import * as alarms from "../actions/alarmActions";
 import * as rings from "../actions/ringActions";
@@ -65,6 +65,7 @@ export const ringReducer = createReducer(v.parse(Ring, {}), (builder) =>
     builder
         .addCase(basisMoved, (state, { payload: { at, setup } }) => {
             state.basis = setup && { at, setup };
+            if (state.missed?.at < at - DAY) state.missed = null;
             remove(
                 state,
                 "closed",

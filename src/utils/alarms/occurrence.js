@@ -4,6 +4,7 @@ import { MINUTE } from "@/utils/time/units";
 
 export const MAX_SNOOZES = 3;
 const ANSWER_WITHIN = 30 * MINUTE;
+const ANSWER_TEST_WITHIN = 2 * MINUTE;
 
 export const minuteOf = (ms) => Math.floor(ms / MINUTE);
 export const byTime = (a, b) => a.at - b.at;
@@ -32,7 +33,8 @@ export const isTest = ({ sources }) => sources[0] === "test";
 export const canSnooze = (occurrence) =>
     occurrence.snoozeCount < MAX_SNOOZES && !isTest(occurrence);
 
-export const isTooOld = ({ at }, now) => now - at > ANSWER_WITHIN;
+export const isTooOld = (occurrence, now) =>
+    now - occurrence.at > (isTest(occurrence) ? ANSWER_TEST_WITHIN : ANSWER_WITHIN);
 
 export const snoozeOf = (occurrence, now) => {
     const at = now + occurrence.snoozeMin * MINUTE;

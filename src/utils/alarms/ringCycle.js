@@ -14,7 +14,7 @@ const rising = linearScale([0, RISE], [0.1, 1]);
  */
 export const ringCycle = (elapsed) => {
     const inRound = Math.max(0, elapsed) % ROUND;
-    const volume = elapsed < RISE ? rising(Math.max(0, elapsed)) : 1;
+    const volume = elapsed >= 0 && elapsed < RISE ? rising(elapsed) : 1;
     if (elapsed >= ROUNDS * ROUND) return { phase: "over", left: 0, volume };
     return inRound < RINGS_FOR
         ? { phase: "ringing", left: RINGS_FOR - inRound, volume }

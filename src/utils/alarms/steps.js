@@ -1,7 +1,7 @@
 import { groupBy } from "@/utils/groupBy";
 import { HOUR } from "@/utils/time/units";
 
-import { byTime, minuteOf } from "./occurrence";
+import { byTime, minuteOf, sharePart } from "./occurrence";
 
 const SAME_MORNING = 12 * HOUR;
 
@@ -29,14 +29,21 @@ const isSame = ({ soundId, payload }, other) =>
     payload.canSnooze === other.payload.canSnooze &&
     sameRing(payload.occurrence, other.payload.occurrence);
 
+// With seconds to go, new wording is not worth the risk of both copies sounding.
+const isSameFollowUp = ({ payload }, other, now) =>
+    payload.occurrence?.at <= now &&
+    other.payload.kind === "follow-up" &&
+    sharePart(payload.occurrence, other.payload.occurrence);
+
 /** Pairs off what is both pending and wanted, and gives the rest of each. */
-const differences = (pending, wanted) => {
+const differences = (pending, wanted, now) => {
     const wantedAt = groupBy(wanted, ({ at }) => at);
     const missing = new Set(wanted);
-    const stale = pending.filter(
-        (item) =>
-            !missing.delete(wantedAt.get(item.at)?.find((each) => isSame(each, item)))
-    );
+    const matchOf = (item) =>
+        wantedAt
+            .get(item.at)
+            ?.find((each) => isSame(each, item) || isSameFollowUp(each, item, now));
+    const stale = pending.filter((item) => !missing.delete(matchOf(item)));
     return { stale, arms: [...missing] };
 };
 
@@ -54,8 +61,8 @@ export const standsInFor = (old, wanted) =>
  * They go morning by morning, arming each before cancelling what it replaces. Wherever they
  * are cut short, every morning has the new ring or the old one, and at most one has both.
  */
-export const stepsBetween = (pending, wanted) => {
-    const { stale, arms } = differences(pending, wanted);
+export const stepsBetween = (pending, wanted, now) => {
+    const { stale, arms } = differences(pending, wanted, now);
     const twins = new Map(arms.filter(isSounding).map((item) => [slotOf(item), item.at]));
     const nextRingAt = wanted.find(({ payload }) => payload.kind === "ring")?.at ?? 0;
 
