@@ -10,7 +10,6 @@ import { driftAt } from "@/utils/sleep/drift";
 import NextWake from "./NextWake";
 import NightActions from "./NightActions";
 import NightStatus from "./NightStatus";
-import WindDownChoice from "./WindDownChoice";
 
 const REACH = { x: 6, y: 6 };
 
@@ -27,10 +26,7 @@ const NightSill = ({ session }) => {
             ]}
         >
             {!session.end && <NextWake />}
-            <Group>
-                <NightStatus session={session} />
-                {session.state === "winding" && <WindDownChoice dim />}
-            </Group>
+            <NightStatus session={session} />
             {!session.end && <NightActions session={session} />}
         </Group>
     );

@@ -1,11 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import Group from "@/components/Shared/Group";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { selectNow } from "@/state/selectors/deviceSelectors";
 import { selectWindDownEnd } from "@/state/selectors/sessionSelectors";
 import { MINUTE, toMs } from "@/utils/time/units";
+
+import WindDownChoice from "./WindDownChoice";
 
 const TIP_STAY = 3 * MINUTE;
 
@@ -35,16 +38,17 @@ const NightStatus = ({ session }) => {
     ].filter(Boolean);
 
     return (
-        <>
+        <Group>
             <Text role="status" variant="label" tone="ember" center>
                 {headline()}
             </Text>
+            {session.state === "winding" && <WindDownChoice dim />}
             {notes.map((note) => (
                 <Text key={note} variant="caption" tone="ember" center>
                     {note}
                 </Text>
             ))}
-        </>
+        </Group>
     );
 };
 

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
         justifyContent: "center",
         paddingBottom: REACH.y
     },
-    time: { fontFamily: fonts.regular, letterSpacing: -2 }
+    time: { fontFamily: fonts.regular }
 });
 
 export default NightWindow;

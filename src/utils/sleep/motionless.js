@@ -2,6 +2,7 @@ export const LOW_MOTION = 0.05;
 
 // Longer than the quiet between two presses of Snooze.
 const SETTLED_MIN = 10;
+const HANDLING_SHARE = 0.25;
 const BUMP_SHARE = 0.01;
 const BUMPS_AT_LEAST = 2;
 
@@ -25,8 +26,9 @@ export const isMotionless = (motions) => {
         handlingMin(moved),
         moved.length - handlingMin([...moved].reverse())
     );
-    // What goes on for most of the night is a restless sleeper, not handling.
-    const judged = lying.length * 2 >= moved.length ? lying : moved;
+    // What goes on for much of the night is a restless sleeper, not handling.
+    const isHandling = moved.length - lying.length <= moved.length * HANDLING_SHARE;
+    const judged = isHandling ? lying : moved;
     const bumpsAllowed = Math.max(BUMPS_AT_LEAST, judged.length * BUMP_SHARE);
     return judged.filter(Boolean).length <= bumpsAllowed;
 };

@@ -126,6 +126,10 @@ describe("no movement sensed", () => {
         expect(estimateStages(PLAIN_NIGHT).staging).toBe("staged");
         expect(stagingOf([200, 0.3], [15, 0], [200, 0.3])).toBe("staged");
     });
+
+    test("a single sleep cycle, still only in its middle, is staged", () => {
+        expect(stagingOf([25, 0.4], [55, 0], [10, 0.2])).toBe("staged");
+    });
 });
 
 describe("awakenings", () => {
