@@ -3,14 +3,10 @@ import { readFile } from "node:fs/promises";
 import { expect, test } from "../support/browser";
 import { sleepAsAndroidExport } from "../support/exportFiles";
 import { LONDON } from "../support/seed";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
+import { openTab, tap } from "../support/taps";
 
 const download = async (page, name) => {
-    const [file] = await Promise.all([
-        page.waitForEvent("download"),
-        button(page, name).click()
-    ]);
+    const [file] = await Promise.all([page.waitForEvent("download"), tap(page, name)]);
     return {
         name: file.suggestedFilename(),
         text: await readFile(await file.path(), "utf8")
@@ -20,7 +16,7 @@ const download = async (page, name) => {
 const choose = async (page, name, text) => {
     const [chooser] = await Promise.all([
         page.waitForEvent("filechooser"),
-        button(page, name).click()
+        tap(page, name)
     ]);
     await chooser.setFiles({
         name: "file",
@@ -61,19 +57,15 @@ test("Backup, Delete all data and restore give back the same state", async ({
     expect(before.history.length).toBeGreaterThan(40);
 
     await app.go("/profile");
-    await page.getByRole("button", { name: /Delete all data/ }).click();
-    await page
-        .getByRole("dialog")
-        .getByRole("button", { name: /^Delete/ })
-        .click();
+    await tap(page, "Delete all data", "Delete everything");
     await expect.poll(() => belongingsOf(app)).toMatchObject({ history: [], rings: [] });
 
-    await page.getByRole("tab", { name: "Profile" }).click();
-    await page.getByRole("button", { name: /Backup and import/ }).click();
+    await openTab(page, "Profile");
+    await tap(page, "Backup and import");
     await choose(page, "Restore a backup", backup.text);
     await expect(page.getByRole("dialog")).toContainText("Classic alarms (1 new)");
     expect(await app.state("alarms")).toEqual([]);
-    await button(page, "Restore").click();
+    await tap(page, /^Restore$/);
     await expect(page.getByText("Your backup is restored.")).toBeVisible();
     await app.reload();
     await expect.poll(() => belongingsOf(app)).toEqual(before);
@@ -96,7 +88,7 @@ test("an import accounts for every record, and a second adds nothing", async ({
     await choose(page, "Choose a file", file);
     await expect(sheet).toContainText("Imported from Sleep as Android");
     await expect(sheet).toContainText("Line 5: The end is not after the start.");
-    await button(page, "Done").click();
+    await tap(page, "Done");
 
     const spreadsheet = await download(page, "Export 2 nights as CSV");
     for (const [source, text] of [
@@ -106,7 +98,7 @@ test("an import accounts for every record, and a second adds nothing", async ({
         await choose(page, "Choose a file", text);
         await expect(sheet).toContainText(`Nothing new from ${source}`);
         await expect(sheet).toContainText(/Already there\s*2/);
-        await button(page, "Done").click();
+        await tap(page, "Done");
     }
 });
 
@@ -120,11 +112,11 @@ test("a long import shows progress and can be cancelled", async ({ app, page }) 
     await expect(
         page.getByRole("progressbar", { name: "Reading the file" })
     ).toBeVisible();
-    await button(page, "Cancel").click();
+    await tap(page, "Cancel");
     await cpu.send("Emulation.setCPUThrottlingRate", { rate: 1 });
 
     await choose(page, "Choose a file", sleepAsAndroidExport({ count: 5, ...phone }));
-    await button(page, "See your nights").click();
+    await tap(page, "See your nights");
     await expect(page.getByTestId("night-row")).toHaveCount(3);
     expect(Object.values((await app.state("nights")).months).flat()).toHaveLength(5);
 });
