@@ -10,13 +10,16 @@ import {
     selectPlanFailed,
     selectUpcoming
 } from "@/state/selectors/alarmSelectors";
+import { selectZone } from "@/state/selectors/deviceSelectors";
 import { selectResumeDay } from "@/state/selectors/pauseSelectors";
+import { localDay } from "@/utils/time/zone";
 
 /** Whatever is out of the ordinary about the alarms just now. */
 const AlarmNotices = () => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const format = useFormat();
+    const zone = useSelector(selectZone);
     const planFailed = useSelector(selectPlanFailed);
     const missed = useSelector(selectMissed);
     const snoozes = useSelector(selectUpcoming).filter(({ snoozed }) => snoozed);
@@ -38,7 +41,10 @@ const AlarmNotices = () => {
             {missed && (
                 <Notice
                     warning
-                    title={t("alarm.missed", { time: format.time(missed.at) })}
+                    title={t("alarm.missed", {
+                        time: format.time(missed.at),
+                        date: format.date(localDay(missed.at, zone))
+                    })}
                     actions={offer(t("common.actions.dismiss"), dismissMissed)}
                 />
             )}

@@ -28,7 +28,7 @@ const AlarmScreen = () => {
             {place ? <SunriseCard /> : <NoPlaceCard />}
             <AlarmAdvice />
             <ClassicAlarms />
-            <Card gap="s">
+            <Card>
                 <PauseRow />
                 <TestAlarmRow />
             </Card>

@@ -64,7 +64,7 @@ const SunArc = ({ wakeAt, armed }) => {
                         />
                     </>
                 )}
-                <WakeMark {...pointAt(wakeAt)} plot={plot} label={time} armed={armed} />
+                <WakeMark {...pointAt(wakeAt)} label={time} armed={armed} />
             </>
         );
     };

@@ -14,6 +14,7 @@ import { colors, space } from "@/theme";
 
 import LimitsOffer from "./LimitsOffer";
 import NextRing from "./NextRing";
+import NoSunriseNote from "./NoSunriseNote";
 import PolarQuestion from "./PolarQuestion";
 import SunArc from "./SunArc";
 import SunriseTimes from "./SunriseTimes";
@@ -49,6 +50,7 @@ const SunriseCard = () => {
         >
             <WakeTime wake={wake} />
             <NextRing source="sunrise" name={t("alarm.sunrise.title")} repeats />
+            <NoSunriseNote />
             <SunArc wakeAt={wake.at} armed={sunriseEnabled} />
             <SunriseTimes />
             <View style={styles.place}>

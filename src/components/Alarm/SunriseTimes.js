@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import Group from "@/components/Shared/Group";
-import Notice from "@/components/Shared/Notice";
 import Stat from "@/components/Shared/Stat";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
@@ -16,45 +15,32 @@ const SunriseTimes = () => {
     const sunrises = useSelector(selectSunrises);
 
     return (
-        <Group style={styles.times}>
-            {sunrises.today.borrowed && (
-                <Notice
-                    title={t("alarm.sunrise.none.title")}
-                    body={t("alarm.sunrise.none.body", {
-                        time: format.clock(sunrises.today.minute)
-                    })}
-                />
-            )}
-            <Group row style={styles.days}>
-                {Object.entries(sunrises).map(
-                    ([day, { minute, minuteThere, borrowed }]) => (
-                        <View key={day} style={styles.day} testID={`sunrise-${day}`}>
-                            <Stat
-                                label={t(`alarm.sunrise.days.${day}`)}
-                                value={
-                                    borrowed
-                                        ? t("alarm.sunrise.none.short")
-                                        : format.clock(minuteThere)
-                                }
-                            />
-                            {!borrowed && minuteThere !== minute && (
-                                <Text variant="caption">
-                                    {t("alarm.sunrise.here", {
-                                        time: format.clock(minute)
-                                    })}
-                                </Text>
-                            )}
-                        </View>
-                    )
-                )}
-            </Group>
+        <Group row style={styles.days}>
+            {Object.entries(sunrises).map(([day, { minute, minuteThere, borrowed }]) => (
+                <View key={day} style={styles.day} testID={`sunrise-${day}`}>
+                    <Stat
+                        label={t(`alarm.sunrise.days.${day}`)}
+                        value={
+                            borrowed
+                                ? t("alarm.sunrise.none.short")
+                                : format.clock(minuteThere)
+                        }
+                    />
+                    {!borrowed && minuteThere !== minute && (
+                        <Text variant="caption">
+                            {t("alarm.sunrise.here", {
+                                time: format.clock(minute)
+                            })}
+                        </Text>
+                    )}
+                </View>
+            ))}
         </Group>
     );
 };
 
 const styles = StyleSheet.create({
-    times: { paddingVertical: space.s },
-    days: { alignItems: "flex-start" },
+    days: { alignItems: "flex-start", paddingVertical: space.s },
     day: { flex: 1 }
 });
 

@@ -11,7 +11,9 @@ const WakeLimit = ({ label, timeLabel, minute, suggested, onChange }) => {
 
     return (
         <Group row wrap>
-            <Text variant="label">{label}</Text>
+            <Text variant="label" style={styles.label}>
+                {label}
+            </Text>
             <Group row gap="m" style={styles.controls}>
                 {isSet && (
                     <TimeInput label={timeLabel} minute={minute} onChange={onChange} />
@@ -26,6 +28,10 @@ const WakeLimit = ({ label, timeLabel, minute, suggested, onChange }) => {
     );
 };
 
-const styles = StyleSheet.create({ controls: { marginLeft: "auto" } });
+const styles = StyleSheet.create({
+    // One width for both limits, so that they wrap together.
+    label: { flexGrow: 1, flexBasis: 96 },
+    controls: { marginLeft: "auto" }
+});
 
 export default WakeLimit;

@@ -2,14 +2,15 @@ import { Circle, Path } from "react-native-svg";
 
 import ChartLabel from "@/components/Charts/ChartLabel";
 import { colors } from "@/theme";
-import { clamp } from "@/utils/numbers";
 
-const HALF_LABEL = 28;
-const STEM = 30;
+const LABEL_ROOM = 64;
+const STEM = 36;
 
-const WakeMark = ({ cx, cy, plot, label, armed }) => {
+const WakeMark = ({ cx, cy, label, armed }) => {
     const color = armed ? colors.text : colors.hint;
-    const top = Math.max(plot.top - 6, cy - STEM);
+    const top = Math.max(2, cy - STEM);
+    // The morning sun climbs to the right, so the label is clear of it on the left.
+    const onLeft = cx >= LABEL_ROOM;
 
     return (
         <>
@@ -23,9 +24,9 @@ const WakeMark = ({ cx, cy, plot, label, armed }) => {
                 strokeWidth={1.5}
             />
             <ChartLabel
-                x={clamp(cx, HALF_LABEL, plot.width - HALF_LABEL)}
-                y={top - 4}
-                fill={armed ? colors.text : colors.muted}
+                anchor={onLeft ? "end" : "start"}
+                x={cx + (onLeft ? -5 : 5)}
+                y={top + 8}
             >
                 {label}
             </ChartLabel>
