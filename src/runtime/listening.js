@@ -66,7 +66,7 @@ export const startListening = (context, session) => {
         const now = clock.now();
         const seconds = samples.length / sampleRate;
         if (now - lastBufferAt > PAUSE + seconds * SECOND) {
-            listener.flush();
+            listener.interrupt();
             echoLeftSec = ECHO_SEC;
         }
         lastBufferAt = now;
