@@ -1,5 +1,6 @@
 import { saveNight } from "@/state/actions/nightActions";
 import { endSession, sessionFiled } from "@/state/actions/sessionActions";
+import { toastShown } from "@/state/actions/toastActions";
 import { selectNight } from "@/state/selectors/nightSelectors";
 import { epochsKey } from "@/state/storage/keys";
 import { PackedEpochs, endOfEpochs, packMinutes } from "@/utils/sleep/epochCodec";
@@ -23,6 +24,9 @@ export const createFiling = ({ store, services: { clock, vault } }) => {
         if (!selectNight(store.getState(), id)) {
             const finished = finishNight(store.getState().session, epochs);
             await store.dispatch(saveNight(finished.night, finished.epochs));
+            if (finished.night.endedBy === "killed") {
+                store.dispatch(toastShown("night.recovered"));
+            }
         }
         store.dispatch(sessionFiled());
     };
