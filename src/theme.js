@@ -20,6 +20,7 @@ export const colors = {
     ember: "#B3742B",
 
     sleep: "#A9CBFF",
+    gap: "rgba(255, 255, 255, 0.24)",
     solarNight: "#4A4FB5",
     sunset: "#F59BB4",
     daylight: "#2F5C9E",

@@ -1,14 +1,12 @@
 import { Path } from "react-native-svg";
 
 import { colors } from "@/theme";
-import { clamp, sum } from "@/utils/numbers";
+import { clamp } from "@/utils/numbers";
 
 import ChartLabel from "./ChartLabel";
+import { labelWidth } from "./labelWidth";
 
 const GAP = 6;
-
-// SVG text cannot be measured before it is drawn. East Asian characters are square.
-const widthOf = (text) => sum([...text].map((char) => (char >= "\u2e80" ? 11 : 6.2)));
 
 const collide = (labels) =>
     labels.some(
@@ -19,7 +17,7 @@ const collide = (labels) =>
 /** Labels `{ at, label }` ticks under the plot, thinning them out evenly until they fit. */
 const XAxis = ({ plot, ticks, grid }) => {
     const all = ticks.map(({ at, label }) => {
-        const half = widthOf(label) / 2;
+        const half = labelWidth(label) / 2;
         return { at, label, half, x: clamp(at, half, plot.width - half) };
     });
     let shown = all;

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import Chart from "@/components/Charts/Chart";
 import Legend from "@/components/Charts/Legend";
+import { labelWidth } from "@/components/Charts/labelWidth";
 import Card from "@/components/Shared/Card";
 import Notice from "@/components/Shared/Notice";
 import Text from "@/components/Shared/Text";
@@ -11,7 +12,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useStored } from "@/hooks/useStored";
 import { epochsKey } from "@/state/storage/keys";
 import { colors } from "@/theme";
-import { SOUND_TYPES } from "@/utils/model/night";
+import { SOUND_TYPES, STAGES } from "@/utils/model/night";
 import { linearScale } from "@/utils/numbers";
 import { PackedEpochs, unpackEpochs } from "@/utils/sleep/epochCodec";
 import { gapSpans, sensedMinutes } from "@/utils/sleep/timeline";
@@ -20,7 +21,19 @@ import { toMs } from "@/utils/time/units";
 import Scrubber from "./Scrubber";
 import TimelinePlot, { plotHeight } from "./TimelinePlot";
 
-const MARGIN = { left: 56, right: 4, top: 26, bottom: 24 };
+/** Room for the longest name of a lane, and for the lane of sounds if there is one. */
+const marginFor = (t, night) => {
+    const names = [
+        t("sounds.lane"),
+        ...STAGES.map((stage) => t(`sleep.stages.${stage}`))
+    ];
+    return {
+        left: Math.max(34, ...names.map(labelWidth)) + 10,
+        right: 4,
+        top: night.sounds ? 28 : 8,
+        bottom: 24
+    };
+};
 
 const TimelineCard = ({ night }) => {
     const { t } = useTranslation();
@@ -36,6 +49,7 @@ const TimelineCard = ({ night }) => {
     if (!minutes.length) return null;
 
     const [start, end] = [toMs(night.start), toMs(night.end)];
+    const margin = marginFor(t, night);
     const describe = (at) => {
         const time = format.time(at, night.zone);
         const minute = minutes.find(({ from, to }) => from <= at && at < to);
@@ -65,11 +79,11 @@ const TimelineCard = ({ night }) => {
                 <Chart
                     label={t("sleep.timeline.label", { from, to })}
                     height={
-                        MARGIN.top +
+                        margin.top +
                         plotHeight(night.summary.stageMinutes) +
-                        MARGIN.bottom
+                        margin.bottom
                     }
-                    margin={MARGIN}
+                    margin={margin}
                 >
                     {(plot) => <TimelinePlot night={night} minutes={minutes} {...plot} />}
                 </Chart>
@@ -78,7 +92,7 @@ const TimelineCard = ({ night }) => {
                     onChange={setShare}
                     label={t("sleep.timeline.title")}
                     valueText={reading}
-                    inset={MARGIN}
+                    inset={margin}
                 />
             </View>
             <Legend
@@ -91,7 +105,7 @@ const TimelineCard = ({ night }) => {
                         })
                     ),
                     gapSpans(night, minutes).length && {
-                        color: colors.line,
+                        color: colors.gap,
                         label: t("sleep.timeline.gap")
                     }
                 ].filter(Boolean)}

@@ -46,7 +46,7 @@ const TimelinePlot = ({ night, minutes, ...plot }) => {
         <>
             <Path
                 d={boxes(gapSpans(night, minutes), plot.top, plot.bottom)}
-                fill={colors.fill}
+                fill={colors.gap}
             />
             <YAxis
                 plot={plot}

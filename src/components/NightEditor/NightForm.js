@@ -52,6 +52,7 @@ const NightForm = ({ night }) => {
             scrollRef={scroller}
             footer={
                 <Button
+                    large
                     variant="primary"
                     title={t("common.actions.save")}
                     busy={saving}

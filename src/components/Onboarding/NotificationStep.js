@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
 import Button from "@/components/Shared/Button";
-import Card from "@/components/Shared/Card";
 import Emblem from "@/components/Shared/Emblem";
+import ListCard from "@/components/Shared/ListCard";
 import Row from "@/components/Shared/Row";
 import { requestPermission } from "@/state/actions/deviceActions";
 import { selectPermission } from "@/state/selectors/deviceSelectors";
@@ -45,7 +45,7 @@ const NotificationStep = ({ frame, onNext }) => {
             body={t("onboarding.notifications.body")}
             footer={footer}
         >
-            <Card>
+            <ListCard>
                 {Object.entries(POINTS).map(([point, icon]) => (
                     <Row
                         key={point}
@@ -53,7 +53,7 @@ const NotificationStep = ({ frame, onNext }) => {
                         title={t(`onboarding.notifications.points.${point}`)}
                     />
                 ))}
-            </Card>
+            </ListCard>
         </Step>
     );
 };

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 
 import PlacePicker from "@/components/Place/PlacePicker";
 import Button from "@/components/Shared/Button";
@@ -9,8 +10,9 @@ import Step from "./Step";
 const PlaceStep = ({ frame, onNext }) => {
     const { t } = useTranslation();
     const place = usePlaceLabel();
+    const city = useSelector((state) => state.settings.placeName);
     const skip = place
-        ? t("onboarding.place.keep", { place: place.name })
+        ? t("onboarding.place.keep", { place: city || place.name })
         : t("onboarding.later");
 
     return (

@@ -6,7 +6,8 @@ import IconButton from "@/components/Shared/IconButton";
 import Progress from "@/components/Shared/Progress";
 import Screen from "@/components/Shared/Screen";
 import Text from "@/components/Shared/Text";
-import { TARGET } from "@/theme";
+import { useRoom } from "@/hooks/useRoom";
+import { space } from "@/theme";
 
 const Step = ({
     frame: { step, total, onBack },
@@ -17,6 +18,7 @@ const Step = ({
     children
 }) => {
     const { t } = useTranslation();
+    const { short } = useRoom();
     const position = t("onboarding.position", { step, total });
 
     return (
@@ -27,6 +29,7 @@ const Step = ({
                         icon="chevron-back"
                         label={t("common.actions.back")}
                         onPress={onBack}
+                        style={styles.back}
                     />
                 )}
                 <Group grow>
@@ -36,7 +39,7 @@ const Step = ({
                     {position}
                 </Text>
             </Group>
-            {picture}
+            {!short && picture}
             <Text variant="title" role="heading" aria-level={1} center>
                 {title}
             </Text>
@@ -48,6 +51,10 @@ const Step = ({
     );
 };
 
-const styles = StyleSheet.create({ top: { minHeight: TARGET } });
+const styles = StyleSheet.create({
+    top: { minHeight: 48 },
+    // In line with the back button of other pages.
+    back: { marginHorizontal: -space.m }
+});
 
 export default Step;

@@ -6,6 +6,7 @@ import PolarQuestion from "@/components/Alarm/PolarQuestion";
 import WakeLimits from "@/components/Alarm/WakeLimits";
 import Button from "@/components/Shared/Button";
 import Card from "@/components/Shared/Card";
+import Emblem from "@/components/Shared/Emblem";
 import Notice from "@/components/Shared/Notice";
 import ToggleRow from "@/components/Shared/ToggleRow";
 import { usePlaceLabel } from "@/hooks/usePlaceLabel";
@@ -35,6 +36,7 @@ const SunriseStep = ({ frame, draft, changes, setChanges, onNext }) => {
     return (
         <Step
             frame={frame}
+            picture={!place && <Emblem height={104} />}
             title={t("onboarding.sunrise.title")}
             body={t("onboarding.sunrise.body")}
             footer={

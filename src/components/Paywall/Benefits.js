@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import Card from "@/components/Shared/Card";
+import ListCard from "@/components/Shared/ListCard";
 import Row from "@/components/Shared/Row";
 import { PREMIUM_FEATURES } from "@/utils/premium/access";
 
@@ -20,7 +20,7 @@ const Benefits = ({ first }) => {
     const features = [...PREMIUM_FEATURES].sort((a, b) => (b === first) - (a === first));
 
     return (
-        <Card>
+        <ListCard>
             {features.map((feature) => (
                 <Row
                     key={feature}
@@ -30,7 +30,7 @@ const Benefits = ({ first }) => {
                     detail={t(`common.premium.features.${feature}.body`)}
                 />
             ))}
-        </Card>
+        </ListCard>
     );
 };
 

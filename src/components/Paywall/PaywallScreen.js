@@ -5,18 +5,17 @@ import { useDispatch, useSelector } from "react-redux";
 
 import PageLinks from "@/components/About/PageLinks";
 import Button from "@/components/Shared/Button";
-import Card from "@/components/Shared/Card";
-import Emblem from "@/components/Shared/Emblem";
 import IconButton from "@/components/Shared/IconButton";
+import ListCard from "@/components/Shared/ListCard";
 import Notice from "@/components/Shared/Notice";
 import Screen from "@/components/Shared/Screen";
-import Text from "@/components/Shared/Text";
 import { useGoBack } from "@/hooks/useGoBack";
 import { loadProducts } from "@/state/actions/billingActions";
 import { selectIsPremium } from "@/state/selectors/premiumSelectors";
 
 import Benefits from "./Benefits";
 import BuyBar from "./BuyBar";
+import Pitch from "./Pitch";
 import Products from "./Products";
 import RestoreButton from "./RestoreButton";
 
@@ -54,8 +53,7 @@ const PaywallScreen = () => {
             }
             footer={premium ? done : chosen && <BuyBar product={chosen} />}
         >
-            <Emblem height={72} />
-            <Text center>{premium ? t("paywall.thanks") : t("paywall.pitch")}</Text>
+            <Pitch feature={feature} premium={premium} />
             {pending && (
                 <Notice
                     role="status"
@@ -66,9 +64,9 @@ const PaywallScreen = () => {
             {!premium && <Products chosen={chosen} onChoose={choose} />}
             {!premium && <RestoreButton />}
             <Benefits first={feature} />
-            <Card gap="xs">
+            <ListCard>
                 <PageLinks pages={["privacy", "terms"]} />
-            </Card>
+            </ListCard>
         </Screen>
     );
 };

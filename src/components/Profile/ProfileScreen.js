@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 
 import PageLinks from "@/components/About/PageLinks";
 import PlaceRow from "@/components/Place/PlaceRow";
-import Card from "@/components/Shared/Card";
+import ListCard from "@/components/Shared/ListCard";
 import Row from "@/components/Shared/Row";
 import Screen from "@/components/Shared/Screen";
 import SoundSettings from "@/components/Sounds/SoundSettings";
@@ -22,7 +22,7 @@ const ProfileScreen = () => {
     return (
         <Screen tab title={t("common.tabs.profile")}>
             <ChronotypeCard />
-            <Card gap="s">
+            <ListCard>
                 <PlaceRow />
                 <Row
                     icon="flag-outline"
@@ -31,10 +31,10 @@ const ProfileScreen = () => {
                     onPress={() => router.push("/onboarding?only=goal")}
                 />
                 <LanguageRow />
-            </Card>
+            </ListCard>
             <SoundSettings />
             <PremiumCard />
-            <Card gap="s">
+            <ListCard>
                 <Row
                     icon="swap-vertical-outline"
                     title={t("transfer.title")}
@@ -42,15 +42,15 @@ const ProfileScreen = () => {
                 />
                 <StorageRow />
                 <EraseRow />
-            </Card>
-            <Card gap="s">
+            </ListCard>
+            <ListCard>
                 <Row
                     icon="play-circle-outline"
                     title={t("profile.replay")}
                     onPress={() => router.push("/onboarding")}
                 />
                 <PageLinks />
-            </Card>
+            </ListCard>
         </Screen>
     );
 };

@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     chip: {
         maxWidth: "100%",
         paddingHorizontal: space.m,
+        paddingVertical: space.s,
         borderRadius: radius.control,
         backgroundColor: colors.fill
     },

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
         fontFamily: fonts.regular,
         fontSize: type.body.fontSize
     },
-    tall: { minHeight: 96, textAlignVertical: "top" },
+    tall: { minHeight: 128, textAlignVertical: "top" },
     wrong: { borderColor: colors.danger }
 });
 

@@ -5,6 +5,7 @@ import { loadHistory } from "@/state/actions/nightActions";
 import { selectHistoryStatus } from "@/state/selectors/nightSelectors";
 
 import Button from "./Button";
+import Card from "./Card";
 import EmptyState from "./EmptyState";
 import Spinner from "./Spinner";
 
@@ -17,16 +18,18 @@ const HistoryGate = ({ children }) => {
     if (status === "ready") return children;
     if (status === "loading") return <Spinner />;
     return (
-        <EmptyState
-            icon="warning-outline"
-            title={t("common.historyFailed.title")}
-            body={t("common.historyFailed.body")}
-        >
-            <Button
-                title={t("common.actions.retry")}
-                onPress={() => dispatch(loadHistory())}
-            />
-        </EmptyState>
+        <Card>
+            <EmptyState
+                icon="warning"
+                title={t("common.historyFailed.title")}
+                body={t("common.historyFailed.body")}
+            >
+                <Button
+                    title={t("common.actions.retry")}
+                    onPress={() => dispatch(loadHistory())}
+                />
+            </EmptyState>
+        </Card>
     );
 };
 

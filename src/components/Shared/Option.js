@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { colors } from "@/theme";
+import { colors, space } from "@/theme";
 
 import Card from "./Card";
 import Icon from "./Icon";
@@ -25,7 +25,7 @@ const Option = ({ selected, onPress, ...row }) => (
 );
 
 const styles = StyleSheet.create({
-    option: { borderWidth: 1.5, paddingVertical: 12 },
+    option: { borderWidth: 1.5, paddingVertical: space.s },
     selected: { borderColor: colors.accent }
 });
 

@@ -6,7 +6,10 @@ import Button from "./Button";
 import Card from "./Card";
 import Text from "./Text";
 
-/** Shows a Premium feature, or what it would give. A `preview` must hold no figures. */
+/**
+ * Shows a Premium feature, or what it would give. Where unlocking is the page's main action,
+ * pass a `preview`, which must hold no figures.
+ */
 const PremiumGate = ({ feature, preview, children }) => {
     const { t } = useTranslation();
     const { allowed, offer } = useFeature(feature);
@@ -16,7 +19,12 @@ const PremiumGate = ({ feature, preview, children }) => {
         <Card icon="lock-closed" title={t(`common.premium.features.${feature}.title`)}>
             <Text tone="muted">{t(`common.premium.features.${feature}.body`)}</Text>
             {preview}
-            <Button icon="sparkles" title={t("common.premium.unlock")} onPress={offer} />
+            <Button
+                variant={preview ? "primary" : "secondary"}
+                icon="sparkles"
+                title={t("common.premium.unlock")}
+                onPress={offer}
+            />
         </Card>
     );
 };

@@ -25,7 +25,7 @@ const Row = ({ icon, title, detail, tone, right, onPress, ...rest }) => {
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", gap: space.m, minHeight: TARGET },
-    words: { flex: 1 }
+    words: { flex: 1, paddingVertical: space.xs }
 });
 
 export default Row;

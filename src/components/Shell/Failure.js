@@ -9,7 +9,7 @@ import { column, space } from "@/theme";
 const Failure = ({ title, body, onRetry, children }) => {
     const { t } = useTranslation();
     return (
-        <ScrollView contentContainerStyle={styles.page}>
+        <ScrollView testID="failure" contentContainerStyle={styles.page}>
             <EmptyState
                 icon="cloudy-night-outline"
                 title={title ?? t("common.crash.title")}

@@ -17,6 +17,7 @@ import { selectVisibleNights } from "@/state/selectors/premiumSelectors";
 import NightRow from "./NightRow";
 import OlderNights from "./OlderNights";
 import SnoringLink from "./SnoringLink";
+import StageSketch from "./StageSketch";
 import TrendCard from "./TrendCard";
 
 const addNight = () => router.push("/sleep/edit");
@@ -52,7 +53,7 @@ const SleepScreen = () => {
     const rest = (
         <Group gap="m">
             <HistoryGate>
-                {any && <PremiumGate feature="history" />}
+                {any && <PremiumGate feature="history" preview={<StageSketch />} />}
                 <OlderNights nights={all.slice(visible.length)} />
             </HistoryGate>
         </Group>

@@ -1,12 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import Card from "@/components/Shared/Card";
+import ListCard from "@/components/Shared/ListCard";
 import Row from "@/components/Shared/Row";
 import { selectSnoreTrend } from "@/state/selectors/clipSelectors";
-import { space } from "@/theme";
 
 const SnoringLink = () => {
     const { t } = useTranslation();
@@ -14,16 +12,14 @@ const SnoringLink = () => {
 
     if (!nights.length) return null;
     return (
-        <Card style={styles.card}>
+        <ListCard>
             <Row
                 icon="mic-outline"
                 title={t("sleep.snoring.title")}
                 onPress={() => router.push("/snoring")}
             />
-        </Card>
+        </ListCard>
     );
 };
-
-const styles = StyleSheet.create({ card: { paddingVertical: space.xs } });
 
 export default SnoringLink;
