@@ -62,7 +62,7 @@ const LarkOwlScale = ({ midpoints, chronotype }) => {
                     usual={chronotype && x(usual)}
                     y={plot.bottom - 28}
                     color={colors.sleep}
-                    usualColor={colors.accent}
+                    usualColor={colors.text}
                 />
                 <XAxis
                     plot={plot}
@@ -79,7 +79,7 @@ const LarkOwlScale = ({ midpoints, chronotype }) => {
     const items = [
         { color: colors.sleep, label: t("energy.chronotype.recent") },
         chronotype && {
-            color: colors.accent,
+            color: colors.text,
             label: t("energy.chronotype.median", { count, nights: format.number(count) })
         }
     ];
