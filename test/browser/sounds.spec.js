@@ -45,7 +45,7 @@ const swipeLeft = async (page, row, distance) => {
 test("acceptance 8: Clip playback and delete", async ({ app, page }) => {
     const clips = await openNightWithTwoClips(app);
 
-    await tap(page, "Play: Snoring at 01:20");
+    await tap(page, "Play: Snoring, 01:20");
     await expect
         .poll(async () => (await app.playing())?.positionSec ?? 0)
         .toBeGreaterThan(0);

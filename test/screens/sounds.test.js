@@ -42,7 +42,7 @@ test("a clip shows in its night's zone, and a screen reader can delete it", asyn
         ...withOneClip()
     });
 
-    fireEvent(screen.getByLabelText(/Play: Snoring at 01:20/), "accessibilityAction", {
+    fireEvent(screen.getByLabelText(/Play: Snoring, 01:20/), "accessibilityAction", {
         nativeEvent: { actionName: "delete" }
     });
     await app.settle();
