@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useRoom } from "@/hooks/useRoom";
 import { TARGET, space } from "@/theme";
 
 import Icon from "./Icon";
@@ -8,10 +9,13 @@ import Touchable from "./Touchable";
 
 /** A line of a settings list. With `onPress` it is a button and shows a chevron. */
 const Row = ({ icon, title, detail, tone, right, onPress, ...rest }) => {
+    const { narrow } = useRoom();
+    // A radio's icon is its state, not an ornament.
+    const showsIcon = icon && (!narrow || rest.role === "radio");
     const Frame = onPress ? Touchable : View;
     return (
         <Frame style={styles.row} onPress={onPress} {...rest}>
-            {icon && <Icon name={icon} tone={tone ?? "muted"} />}
+            {showsIcon && <Icon name={icon} tone={tone ?? "muted"} />}
             <View style={styles.words}>
                 <Text variant="label" tone={tone}>
                     {title}

@@ -3,10 +3,11 @@ import { Text as NativeText, StyleSheet } from "react-native";
 import { colors, type } from "@/theme";
 
 // Type that is already large grows less, or a time would not fit a small phone.
-const GROWTH = { hero: 1.2, display: 1.3, title: 1.5 };
+const GROWTH = { hero: 1.2, display: 1.3, title: 1.5, heading: 1.7 };
 
 const Text = ({ variant = "body", tone, center, style, ...rest }) => (
     <NativeText
+        lineBreakStrategyIOS="hangul-word"
         maxFontSizeMultiplier={GROWTH[variant] ?? 2}
         style={[
             styles.text,
