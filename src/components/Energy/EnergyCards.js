@@ -1,8 +1,8 @@
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import Card from "@/components/Shared/Card";
+import Later from "@/components/Shared/Later";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { selectToday } from "@/state/selectors/deviceSelectors";
@@ -25,8 +25,6 @@ const EnergyCards = () => {
     const format = useFormat();
     const sleepDays = useSelector(selectSleepDays);
     const today = useSelector(selectToday);
-    // The cards below the fold are drawn after the first paint.
-    const painted = useDeferredValue(true, false);
 
     if (sleepDays.length < FEWEST_NIGHTS)
         return <NeedsNights have={sleepDays.length} need={FEWEST_NIGHTS} />;
@@ -49,18 +47,16 @@ const EnergyCards = () => {
                     {explainWakeQuality(night, t)}
                 </Score>
             </Card>
-            {painted && (
-                <>
-                    <AlignmentTrendCard sleepDays={sleepDays} today={today} />
-                    <SleepDebtCard sleepDays={sleepDays} today={today} />
-                    <RegularityCard sleepDays={sleepDays} today={today} />
-                    <JetLagCard sleepDays={sleepDays} today={today} />
-                    <YearInLightCard sleepDays={sleepDays} today={today} />
-                    <Text variant="caption" center>
-                        {t("energy.disclaimer")}
-                    </Text>
-                </>
-            )}
+            <Later>
+                <AlignmentTrendCard sleepDays={sleepDays} today={today} />
+                <SleepDebtCard sleepDays={sleepDays} today={today} />
+                <RegularityCard sleepDays={sleepDays} today={today} />
+                <JetLagCard sleepDays={sleepDays} today={today} />
+                <YearInLightCard sleepDays={sleepDays} today={today} />
+                <Text variant="caption" center>
+                    {t("energy.disclaimer")}
+                </Text>
+            </Later>
         </>
     );
 };

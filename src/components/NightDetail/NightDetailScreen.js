@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import IconButton from "@/components/Shared/IconButton";
+import Later from "@/components/Shared/Later";
 import PremiumGate from "@/components/Shared/PremiumGate";
 import Screen from "@/components/Shared/Screen";
 import NightSounds from "@/components/Sounds/NightSounds";
@@ -43,12 +44,14 @@ const NightDetailScreen = () => {
             {night.origin === "tracked" && (
                 <PremiumGate feature="history">
                     <TimelineCard night={night} />
-                    {stageMinutes && <StagesCard minutes={stageMinutes} />}
+                    <Later>{stageMinutes && <StagesCard minutes={stageMinutes} />}</Later>
                 </PremiumGate>
             )}
-            <NightSounds night={night} />
-            <NotesCard night={night} onEdit={edit} />
-            <DeleteNight id={night.id} />
+            <Later>
+                <NightSounds night={night} />
+                <NotesCard night={night} onEdit={edit} />
+                <DeleteNight id={night.id} />
+            </Later>
         </Screen>
     );
 };

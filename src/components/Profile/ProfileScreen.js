@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import PageLinks from "@/components/About/PageLinks";
 import PlaceRow from "@/components/Place/PlaceRow";
+import Later from "@/components/Shared/Later";
 import ListCard from "@/components/Shared/ListCard";
 import Row from "@/components/Shared/Row";
 import Screen from "@/components/Shared/Screen";
@@ -32,25 +33,27 @@ const ProfileScreen = () => {
                 />
                 <LanguageRow />
             </ListCard>
-            <SoundSettings />
-            <PremiumCard />
-            <ListCard>
-                <Row
-                    icon="swap-vertical-outline"
-                    title={t("transfer.title")}
-                    onPress={() => router.push("/data")}
-                />
-                <StorageRow />
-                <EraseRow />
-            </ListCard>
-            <ListCard>
-                <Row
-                    icon="play-circle-outline"
-                    title={t("profile.replay")}
-                    onPress={() => router.push("/onboarding")}
-                />
-                <PageLinks />
-            </ListCard>
+            <Later>
+                <SoundSettings />
+                <PremiumCard />
+                <ListCard>
+                    <Row
+                        icon="swap-vertical-outline"
+                        title={t("transfer.title")}
+                        onPress={() => router.push("/data")}
+                    />
+                    <StorageRow />
+                    <EraseRow />
+                </ListCard>
+                <ListCard>
+                    <Row
+                        icon="play-circle-outline"
+                        title={t("profile.replay")}
+                        onPress={() => router.push("/onboarding")}
+                    />
+                    <PageLinks />
+                </ListCard>
+            </Later>
         </Screen>
     );
 };

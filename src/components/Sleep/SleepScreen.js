@@ -70,7 +70,7 @@ const SleepScreen = () => {
                 data: visible,
                 renderItem: ({ item }) => <NightRow night={item} withStages={allowed} />,
                 initialNumToRender: 3,
-                maxToRenderPerBatch: 5,
+                maxToRenderPerBatch: 3,
                 windowSize: 7,
                 ListHeaderComponent: any && allowed ? trends : null,
                 ListEmptyComponent: ready ? empty : null,
