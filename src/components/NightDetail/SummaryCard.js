@@ -42,7 +42,8 @@ const SummaryCard = ({ night }) => {
 
 const styles = StyleSheet.create({
     figures: { alignItems: "flex-start" },
-    figure: { flexGrow: 1, flexBasis: "40%" }
+    // Two columns, unless a figure needs more than its half.
+    figure: { minWidth: "47%", maxWidth: "100%" }
 });
 
 export default SummaryCard;

@@ -15,7 +15,7 @@ const BuyBar = ({ product }) => {
 
     return (
         <>
-            <Text variant="caption" center maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" center>
                 {terms}
             </Text>
             <Button

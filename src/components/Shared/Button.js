@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 
+import { useRoom } from "@/hooks/useRoom";
 import { colors, space } from "@/theme";
 
 import Icon from "./Icon";
@@ -24,6 +25,7 @@ const Button = ({
     style,
     ...rest
 }) => {
+    const { narrow } = useRoom();
     const tone = TONES[variant];
     return (
         <Touchable
@@ -33,7 +35,9 @@ const Button = ({
             {...rest}
         >
             {busy && <ActivityIndicator color={colors[tone]} aria-hidden />}
-            {!busy && icon && <Icon name={icon} size={large ? 24 : 20} tone={tone} />}
+            {!busy && !narrow && icon && (
+                <Icon name={icon} size={large ? 24 : 20} tone={tone} />
+            )}
             <Text variant={large ? "heading" : "label"} tone={tone} center>
                 {title}
             </Text>

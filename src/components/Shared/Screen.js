@@ -12,6 +12,7 @@ import { useFadeIn } from "@/hooks/useFadeIn";
 import { colors, column, space } from "@/theme";
 import { CONTENT_FADE } from "@/timings";
 
+import Pinned from "./Pinned";
 import ScreenHeader from "./ScreenHeader";
 
 /**
@@ -34,7 +35,9 @@ const Screen = ({ title, back, right, footer, tab, list, scrollRef, children }) 
         >
             <KeyboardAvoidingView behavior="padding" enabled={!tab} style={styles.fill}>
                 {(title || back || right) && (
-                    <ScreenHeader title={title} back={back} right={right} />
+                    <Pinned>
+                        <ScreenHeader title={title} back={back} right={right} />
+                    </Pinned>
                 )}
                 <Scroller
                     ref={scrollRef}
@@ -45,7 +48,9 @@ const Screen = ({ title, back, right, footer, tab, list, scrollRef, children }) 
                 />
                 {footer && (
                     <View style={styles.sill}>
-                        <View style={styles.footer}>{footer}</View>
+                        <View style={styles.footer}>
+                            <Pinned>{footer}</Pinned>
+                        </View>
                     </View>
                 )}
                 {tab && !footer && <View style={styles.sill} />}

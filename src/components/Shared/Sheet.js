@@ -8,6 +8,7 @@ import { colors, column, radius, space } from "@/theme";
 
 import Group from "./Group";
 import IconButton from "./IconButton";
+import Pinned from "./Pinned";
 import Text from "./Text";
 import Toast from "./Toast";
 
@@ -34,9 +35,11 @@ const Sheet = ({ visible, title, onClose, children }) => {
                 />
                 <View style={[styles.sheet, { paddingBottom: bottom }]}>
                     <Group row spread style={styles.header}>
-                        <Text variant="heading" role="heading" aria-level={2}>
-                            {title}
-                        </Text>
+                        <Pinned>
+                            <Text variant="heading" role="heading" aria-level={2}>
+                                {title}
+                            </Text>
+                        </Pinned>
                         <IconButton
                             icon="close"
                             label={t("common.actions.close")}

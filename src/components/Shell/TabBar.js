@@ -33,7 +33,7 @@ const TabBar = ({ state, navigation, insets }) => {
                             size={26}
                             tone={tone}
                         />
-                        <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3}>
+                        <Text variant="caption" tone={tone}>
                             {t(`common.tabs.${name}`)}
                         </Text>
                     </Touchable>

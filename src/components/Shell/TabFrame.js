@@ -4,13 +4,19 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 
+import Pinned from "@/components/Shared/Pinned";
+
 import Banners from "./Banners";
 import TabBar from "./TabBar";
 import TabScene from "./TabScene";
 
 const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: "transparent" } };
 
-const renderBar = (props) => <TabBar {...props} />;
+const renderBar = (props) => (
+    <Pinned>
+        <TabBar {...props} />
+    </Pinned>
+);
 const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
 
 const TabFrame = () => {
@@ -22,7 +28,9 @@ const TabFrame = () => {
     if (nightIsOpen) return <Redirect href="/night" />;
     return (
         <View style={[styles.frame, { paddingTop: top }]}>
-            <Banners />
+            <Pinned>
+                <Banners />
+            </Pinned>
             <Tabs screenOptions={OPTIONS} screenLayout={renderScene} tabBar={renderBar} />
         </View>
     );

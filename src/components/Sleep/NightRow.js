@@ -9,6 +9,7 @@ import Text from "@/components/Shared/Text";
 import Touchable from "@/components/Shared/Touchable";
 import { useFormat } from "@/hooks/useFormat";
 import { useNightDate } from "@/hooks/useNightDate";
+import { useRoom } from "@/hooks/useRoom";
 import { measuresSleep, nightTimes } from "@/utils/sleep/nightTimes";
 import { sleptMin } from "@/utils/sleep/sleepDays";
 
@@ -18,6 +19,7 @@ import StageShares from "./StageShares";
 const NightRow = ({ night, withStages }) => {
     const { t } = useTranslation();
     const format = useFormat();
+    const { narrow } = useRoom();
     const dateOf = useNightDate();
     const { bedMinute, wakeMinute } = nightTimes(night);
     const { stageMinutes } = night.summary;
@@ -25,14 +27,14 @@ const NightRow = ({ night, withStages }) => {
     return (
         <Touchable testID="night-row" onPress={() => router.push(`/sleep/${night.id}`)}>
             <Card gap="s">
-                <Group row wrap>
+                <Group row={!narrow} wrap={!narrow}>
                     <View>
                         <Text variant="label">{dateOf(night)}</Text>
                         <Text variant="caption">
                             {format.clock(bedMinute)} – {format.clock(wakeMinute)}
                         </Text>
                     </View>
-                    <View style={styles.length}>
+                    <View style={!narrow && styles.length}>
                         <Text variant="heading">{format.duration(sleptMin(night))}</Text>
                         <Text variant="caption">
                             {measuresSleep(night) ? t("sleep.asleep") : t("sleep.inBed")}
