@@ -9,7 +9,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { skipNext, unskip } from "@/state/actions/alarmActions";
 import { selectNextBySource } from "@/state/selectors/alarmSelectors";
 import { selectNow, selectZone } from "@/state/selectors/deviceSelectors";
-import { TARGET } from "@/theme";
+import { TARGET, space } from "@/theme";
 import { DAY, MINUTE } from "@/utils/time/units";
 import { localDay } from "@/utils/time/zone";
 
@@ -57,7 +57,7 @@ const NextRing = ({ source, name, repeats }) => {
 
 const styles = StyleSheet.create({
     line: { minHeight: TARGET, rowGap: 0 },
-    words: { maxWidth: "100%" },
+    words: { maxWidth: "100%", paddingVertical: space.s },
     button: { minHeight: TARGET, paddingHorizontal: 0 }
 });
 

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     card: { paddingTop: space.s, paddingBottom: space.m },
     place: {
         paddingTop: space.s,
+        paddingBottom: space.xs,
         borderTopWidth: StyleSheet.hairlineWidth,
         borderColor: colors.line
     }

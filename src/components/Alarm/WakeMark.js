@@ -5,12 +5,13 @@ import { colors } from "@/theme";
 
 const LABEL_ROOM = 64;
 const STEM = 36;
+const CEILING = 2;
 
 const WakeMark = ({ cx, cy, label, armed }) => {
     const color = armed ? colors.text : colors.hint;
-    const top = Math.max(2, cy - STEM);
-    // The morning sun climbs to the right, so the label is clear of it on the left.
+    // The morning sun climbs to the right, so a label there has to fly above its arc.
     const onLeft = cx >= LABEL_ROOM;
+    const top = onLeft ? Math.max(CEILING, cy - STEM) : CEILING;
 
     return (
         <>
