@@ -33,7 +33,8 @@ const NightScreen = () => {
 
 const styles = StyleSheet.create({
     screen: { backgroundColor: colors.black },
-    content: { flexGrow: 1 }
+    // Clipped, or the drift would make the page scroll.
+    content: { flexGrow: 1, overflow: "hidden" }
 });
 
 export default NightScreen;
