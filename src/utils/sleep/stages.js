@@ -8,9 +8,11 @@ const DEEP_AFTER_MIN = 20;
 const REM_AFTER_ONSET_MIN = 90;
 const AWAKENING_MIN = 3;
 const COVERAGE_NEEDED = 0.7;
-// Sleep passes through light on the way from waking to REM, and from REM to deep.
-const REM_AFTER_WAKING_MIN = 20;
-const REM_LONGEST_MIN = 15;
+// The average falls through "light" after every waking, which is not yet light sleep.
+const REM_AFTER_WAKING_MIN = 10;
+// A long stillness is the way down to deep sleep, except late, when REM fills the night.
+const DESCENT_MIN = 40;
+const LATE_MIN = 6 * 60;
 
 // It looks only back, so the alarm and the hand that stops it cannot change what came before.
 const averageUpTo = (motions, index) => {
@@ -25,14 +27,27 @@ const averageUpTo = (motions, index) => {
     return Math.round((total / count) * 1e6) / 1e6;
 };
 
+/** From each minute on, for how long the average stays low. */
+const lowMinutesLeft = (averages) => {
+    const left = Array(averages.length + 1).fill(0);
+    for (let at = averages.length - 1; at >= 0; at--) {
+        if (averages[at] !== null && averages[at] < LOW_MOTION)
+            left[at] = left[at + 1] + 1;
+    }
+    return left;
+};
+
 const applyThresholds = (motions) => {
+    const averages = motions.map((motion, at) =>
+        motion === null ? null : averageUpTo(motions, at)
+    );
+    const lowLeft = lowMinutesLeft(averages);
     let onset = Infinity;
     let lastAwake = -Infinity;
     let lowMin = 0;
     let followsLight = false;
 
-    return motions.map((motion, index) => {
-        const average = motion === null ? null : averageUpTo(motions, index);
+    return averages.map((average, index) => {
         if (average === null || average > AWAKE_ABOVE) {
             lowMin = 0;
             followsLight = false;
@@ -49,7 +64,7 @@ const applyThresholds = (motions) => {
         if (++lowMin >= DEEP_AFTER_MIN) return "deep";
         const isRem =
             followsLight &&
-            lowMin <= REM_LONGEST_MIN &&
+            (lowMin + lowLeft[index + 1] < DESCENT_MIN || index - onset >= LATE_MIN) &&
             index - onset >= REM_AFTER_ONSET_MIN &&
             index - lastAwake > REM_AFTER_WAKING_MIN;
         return isRem ? "rem" : "light";
