@@ -24,6 +24,10 @@ export const createWindDown = ({ store, services: { audio, clock } }) => {
         const left = endsAt - clock.now();
         if (left <= 0) return void store.dispatch(sessionChanged({ state: "tracking" }));
 
+        // Android stops timers in the background, so the tone would play all night.
+        const { foreground, platform } = store.getState().device;
+        if (!foreground && platform === "android") return stop();
+
         cancelStep = clock.after(Math.min(left, FADE_STEP), step);
         const volume = VOLUME * Math.min(1, left / FADE_OUT);
         if (playing) return audio.setVolume("windDown", volume);

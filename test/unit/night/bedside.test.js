@@ -46,6 +46,20 @@ describe("the screen", () => {
     });
 });
 
+test.each([
+    ["plays on", "ios", true],
+    ["pauses, as no timer could end it,", "android", false]
+])("the wind-down tone %s when %s is locked", async (_, platform, plays) => {
+    const app = await startInBed({ platform, settings: { windDownMin: 20 } });
+    await app.background();
+    expect(app.services.speaker.isPlaying()).toBe(plays);
+    await app.foreground();
+    expect(app.services.speaker.isPlaying()).toBe(true);
+    await app.until(20);
+    expect(app.services.speaker.isPlaying()).toBe(false);
+    expect(app.session().state).toBe("tracking");
+});
+
 // The simulated sleeper lies still from minute 27, and stirs from minute 74.
 describe("smart wake", () => {
     const smart = {
