@@ -3,10 +3,14 @@ import { Vibration } from "react-native";
 import { VolumeManager } from "react-native-volume-manager";
 
 import { AudioError } from "@/services/audio";
+import { SECOND } from "@/utils/time/units";
 
+import { within } from "../within";
 import { openSound } from "./sound";
 
 const VIBRATION_PATTERN = [0, 700, 900];
+// The mode is set on a queue that other native work can hold up. Playing is not.
+const MODE_PATIENCE = 2 * SECOND;
 
 /** The call replaces the whole mode, and undoes the microphone's record-only session. */
 const setMode = (interruptionMode) =>
@@ -47,7 +51,7 @@ export const createSpeaker = () => {
     };
 
     const start = async (sound, interruptionMode) => {
-        if (sound === current) await setMode(interruptionMode);
+        if (sound === current) await within(MODE_PATIENCE, setMode(interruptionMode));
         if (sound === current) sound.player.play();
     };
 

@@ -1,10 +1,13 @@
+import { AudioError } from "@/services/audio";
 import { createTurns } from "@/utils/inTurn";
 import { SECOND } from "@/utils/time/units";
 
 // Most important first. The microphone comes after all of them.
 const ROLES = ["ring", "preview", "windDown"];
 const CHECK_EVERY = 5 * SECOND;
-const MICROPHONE_PATIENCE = 3 * SECOND;
+const PATIENCE = 3 * SECOND;
+// Longer than the speaker itself waits for a slow file.
+const PLAY_PATIENCE = 10 * SECOND;
 
 /**
  * The one owner of the speaker and the microphone. On iOS an open microphone silences
@@ -22,20 +25,20 @@ export const createAudioSession = ({ clock, microphone, speaker }) => {
     const wanted = () =>
         [...ROLES, "listen"].map((role) => wishes[role]).find(Boolean) ?? null;
 
-    // A microphone that fails or hangs must never hold the alarm up.
-    const patiently = (call) =>
-        new Promise((resolve) => {
-            const cancel = clock.after(MICROPHONE_PATIENCE, resolve);
-            const done = () => resolve(cancel());
-            call.then(done, done);
+    // Calls take turns, so one that hung would hold up the alarm, and Stop.
+    const limited = (ms, call) =>
+        new Promise((resolve, reject) => {
+            const cancel = clock.after(ms, () => reject(new AudioError("stalled")));
+            call.then(resolve, reject).then(() => cancel());
         });
+
+    const patiently = (call) => limited(PATIENCE, call).catch(() => {});
 
     const release = async () => {
         const last = holder;
         holder = null;
         cancelCheck();
-        if (last?.role === "listen") await patiently(microphone.stop());
-        else if (last) await speaker.stop().catch(() => {});
+        if (last) await patiently((last.role === "listen" ? microphone : speaker).stop());
     };
 
     const end = (wish) => {
@@ -58,11 +61,8 @@ export const createAudioSession = ({ clock, microphone, speaker }) => {
             settle();
         };
         try {
-            await speaker.play(wish.source, {
-                loop: wish.loop,
-                volume: wish.volume,
-                onEnd
-            });
+            const { source, loop, volume } = wish;
+            await limited(PLAY_PATIENCE, speaker.play(source, { loop, volume, onEnd }));
             wish.played = true;
         } catch (error) {
             // A loop that has played is only interrupted, and the next check tries again.

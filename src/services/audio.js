@@ -1,6 +1,6 @@
 import { ServiceError, defineInterface } from "./interface";
 
-/** Codes: "unplayable", "microphoneUnavailable". */
+/** Codes: "unplayable", "microphoneUnavailable", "stalled". */
 export class AudioError extends ServiceError {}
 
 /**

@@ -55,6 +55,14 @@ test("a tone plays with the whole audio mode set", async () => {
     expect(session.players[0].release).toHaveBeenCalledTimes(1);
 });
 
+test("a tone plays even if setting the mode never returns", async () => {
+    setAudioModeAsync.mockReturnValueOnce(new Promise(() => {}));
+    session.category = "playback";
+    speaker.play(TONE);
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(speaker.isPlaying()).toBe(true);
+});
+
 test("a locked iPhone rings after a night of listening and a phone call", async () => {
     const audio = createAudioSession({ clock: createClock(), microphone, speaker });
     await audio.listen(() => {});
