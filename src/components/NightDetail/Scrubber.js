@@ -21,7 +21,8 @@ const Scrubber = ({ share, onChange, label, valueText, inset }) => {
         <View
             accessible
             tabIndex={0}
-            role="slider"
+            // VoiceOver does not take role="slider" for something it can adjust.
+            accessibilityRole="adjustable"
             aria-label={label}
             aria-valuemin={0}
             aria-valuemax={100}

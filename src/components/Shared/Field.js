@@ -17,6 +17,8 @@ const Field = ({ label, error, hint, multiline, style, ...input }) => (
             maxFontSizeMultiplier={2}
             multiline={multiline}
             placeholderTextColor={colors.hint}
+            // It grows instead, so that iOS scrolls the page to keep the caret in view.
+            scrollEnabled={false}
             selectionColor={colors.accent}
             style={[styles.input, multiline && styles.tall, error && styles.wrong]}
             {...input}

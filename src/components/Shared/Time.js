@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { useFormat } from "@/hooks/useFormat";
 
 import Text from "./Text";
@@ -6,7 +8,12 @@ import Text from "./Text";
 const Time = ({ minute, variant = "display", tone, ...rest }) => {
     const { digits, meridiem, meridiemFirst } = useFormat().clockParts(minute);
     const small = meridiem ? (
-        <Text variant="heading" tone={tone}>
+        <Text
+            variant="heading"
+            tone={tone}
+            maxFontSizeMultiplier={undefined}
+            style={styles.small}
+        >
             {meridiemFirst ? `${meridiem} ` : ` ${meridiem}`}
         </Text>
     ) : null;
@@ -19,5 +26,9 @@ const Time = ({ minute, variant = "display", tone, ...rest }) => {
         </Text>
     );
 };
+
+// A phone gives the whole line the height of its first or last run, which would crop the
+// digits. So the small run inherits its line height, and how far that grows.
+const styles = StyleSheet.create({ small: { lineHeight: undefined } });
 
 export default Time;
