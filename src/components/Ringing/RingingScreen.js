@@ -1,7 +1,6 @@
 import { useSelector } from "react-redux";
 
 import Boundary from "@/components/Shell/Boundary";
-import { useMissedRedirect } from "@/hooks/useMissedRedirect";
 import { selectActiveRing } from "@/state/selectors/alarmSelectors";
 
 import PlainRing from "./PlainRing";
@@ -9,7 +8,6 @@ import RingFace from "./RingFace";
 
 const RingingScreen = () => {
     const occurrence = useSelector(selectActiveRing);
-    useMissedRedirect();
 
     if (!occurrence) return null;
     return (

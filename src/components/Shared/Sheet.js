@@ -1,8 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import {
+    KeyboardAvoidingView,
+    Modal,
+    Platform,
+    ScrollView,
+    StyleSheet,
+    View
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 
+import RingingScreen from "@/components/Ringing/RingingScreen";
 import { selectActiveRing } from "@/state/selectors/alarmSelectors";
 import { colors, column, radius, space } from "@/theme";
 
@@ -15,10 +23,11 @@ import Toast from "./Toast";
 const Sheet = ({ visible, title, onClose, children }) => {
     const { t } = useTranslation();
     const { top, bottom } = useSafeAreaInsets();
-    // A modal would cover Snooze and Stop.
     const ringing = useSelector((state) => selectActiveRing(state) !== null);
 
-    if (!visible || ringing) return null;
+    // A modal would cover Snooze and Stop. On iOS it shows them itself: closing it under
+    // an open picker closes only the picker, and leaves a dead copy over the whole app.
+    if (!visible || (ringing && Platform.OS !== "ios")) return null;
     return (
         <Modal
             transparent
@@ -27,7 +36,11 @@ const Sheet = ({ visible, title, onClose, children }) => {
             aria-label={title}
             onRequestClose={onClose}
         >
-            <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+            <KeyboardAvoidingView
+                aria-hidden={ringing}
+                behavior="padding"
+                style={styles.scrim}
+            >
                 <View
                     style={[styles.outside, { minHeight: top + space.xl }]}
                     onStartShouldSetResponder={() => true}
@@ -55,6 +68,7 @@ const Sheet = ({ visible, title, onClose, children }) => {
                 </View>
                 <Toast />
             </KeyboardAvoidingView>
+            <RingingScreen />
         </Modal>
     );
 };

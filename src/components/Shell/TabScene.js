@@ -6,7 +6,7 @@ import Failure from "./Failure";
 
 /** Tabs are see-through, so one that is not chosen has to hide itself. */
 const TabScene = ({ children }) => (
-    <View style={[styles.scene, !useIsFocused() && styles.hidden]}>
+    <View collapsable={false} style={[styles.scene, !useIsFocused() && styles.hidden]}>
         <Boundary fallback={Failure}>{children}</Boundary>
     </View>
 );
