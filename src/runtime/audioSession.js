@@ -20,10 +20,13 @@ export const createAudioSession = ({ clock, microphone, speaker }) => {
     const wishes = {};
     let holder = null;
     let heard = false;
+    let microphoneBarred = false;
     let cancelCheck = () => {};
 
     const wanted = () =>
-        [...ROLES, "listen"].map((role) => wishes[role]).find(Boolean) ?? null;
+        (microphoneBarred ? ROLES : [...ROLES, "listen"])
+            .map((role) => wishes[role])
+            .find(Boolean) ?? null;
 
     // Calls take turns, so one that hung would hold up the alarm, and Stop.
     const limited = (ms, call) =>
@@ -124,6 +127,11 @@ export const createAudioSession = ({ clock, microphone, speaker }) => {
         /** Buffers come whenever nothing plays. */
         listen: (onBuffer) => {
             wishes.listen = { role: "listen", onBuffer };
+            return settle();
+        },
+        /** Keeps it shut even while nothing plays: on iOS it may mute notifications. */
+        barMicrophone: (barred) => {
+            microphoneBarred = barred;
             return settle();
         },
         stopListening: () => stop("listen"),

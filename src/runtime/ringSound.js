@@ -32,7 +32,10 @@ export const createRingSound = ({ store, services: { audio, speaker } }) => {
     const settleMediaVolume = () => inTurn(adjustMediaVolume).catch(() => {});
 
     const turn = (on) => {
-        if (on !== isOn) speaker.setVibrating(on);
+        if (on !== isOn) {
+            speaker.setVibrating(on);
+            audio.barMicrophone(on);
+        }
         if (on !== isOn || !on) settleMediaVolume();
         isOn = on;
     };

@@ -20,3 +20,20 @@ test.each(["play", "stop"])(
         expect(speaker.playing().source).toEqual({ tone: "drift" });
     }
 );
+
+test("with a dead speaker the microphone stays shut, so that the follow-ups are heard", async () => {
+    const app = await startMorning();
+    const { audio, calls, microphone, speaker } = app.services;
+    await app.advanceTo(tuesday("06:59"));
+    await audio.listen(() => {});
+    speaker.fail("play");
+
+    await app.advanceTo(tuesday("07:00"));
+    calls.length = 0;
+    await app.advanceTo(tuesday("07:02"));
+    expect(microphone.isOpen()).toBe(false);
+    expect(calls).not.toContain("microphone.start");
+
+    await app.dispatch(stopRing());
+    expect(microphone.isOpen()).toBe(true);
+});
