@@ -88,27 +88,37 @@ export const deleteNights =
     };
 
 /**
- * Stores many `{ night, epochs }` (packed, or null) and replaces whole slices of state,
- * all or nothing.
+ * Stores many `{ night, epochs }` (packed, or null) and changes saved slices, all or nothing.
+ * `slices` maps a name to `(current) => next`, because the app runs on while this writes.
  */
 export const commitData =
     ({ records, slices = {} }) =>
     async (dispatch, getState, { vault }) => {
         const nights = records.map(({ night }) => night);
+        const slicesFrom = (state) =>
+            Object.entries(slices).map(([name, change]) => [name, change(state[name])]);
         await dispatch(loadMonths(nights.map(monthOf)));
-        const before = getState().nights.months;
 
-        await vault.commit([
-            ...records
-                .filter(({ epochs }) => epochs)
-                .map(({ night, epochs }) => [epochsKey(night.id), epochs]),
-            ...changedMonths(before, withNights(before, nights)).map(([month, list]) => [
-                monthKey(month),
-                list
-            ]),
-            ...Object.entries(slices)
-        ]);
-        // If a night closed meanwhile, the merged months have to be written again.
-        dispatch(nightsSaved(nights, getState().nights.months === before));
-        dispatch(slicesLoaded(slices));
+        let before;
+        await vault.commit(() => {
+            before = getState();
+            const { months } = before.nights;
+            return [
+                ...records
+                    .filter(({ epochs }) => epochs)
+                    .map(({ night, epochs }) => [epochsKey(night.id), epochs]),
+                ...changedMonths(months, withNights(months, nights)).map(
+                    ([month, list]) => [monthKey(month), list]
+                ),
+                ...slicesFrom(before)
+            ];
+        });
+
+        // Whatever changed meanwhile has to be merged and written again.
+        dispatch(nightsSaved(nights, getState().nights.months === before.nights.months));
+        const merged = slicesFrom(getState());
+        for (const [name, value] of merged) {
+            if (getState()[name] !== before[name]) vault.write(name, value);
+        }
+        dispatch(slicesLoaded(Object.fromEntries(merged)));
     };

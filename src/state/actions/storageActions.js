@@ -41,8 +41,12 @@ export const eraseAllData =
     () =>
     async (dispatch, getState, { audio, files, scheduler, vault }) => {
         dispatch(dataErased());
-        await audio.silence();
-        await Promise.all([scheduler.cancelAll(), files.removeAll(), vault.erase()]);
+        await Promise.all([
+            vault.erase(),
+            audio
+                .silence()
+                .then(() => Promise.all([scheduler.cancelAll(), files.removeAll()]))
+        ]);
     };
 
 /** Resolves to the bytes that records and audio take. */

@@ -99,6 +99,11 @@ export const openFile = (file, onProgress) => async (dispatch) => {
 export const saveImport = ({ nights }) =>
     commitData({ records: nights.map((night) => ({ night, epochs: null })) });
 
+const changesTo = (before, after) =>
+    Object.fromEntries(
+        Object.entries(after).filter(([field, value]) => value !== before[field])
+    );
+
 export const restoreBackup =
     (backup, { withSettings }) =>
     async (dispatch) => {
@@ -106,8 +111,10 @@ export const restoreBackup =
         const phone = await dispatch(readPhone());
         const { records, alarms, settings } = mergeBackup(backup, phone);
         const slices = {
-            ...(alarms.length > 0 && { alarms: [...phone.alarms, ...alarms] }),
-            ...(withSettings && { settings })
+            ...(alarms.length > 0 && { alarms: (own) => [...own, ...alarms] }),
+            ...(withSettings && {
+                settings: (own) => ({ ...settings, ...changesTo(phone.settings, own) })
+            })
         };
         await dispatch(commitData({ records, slices }));
     };

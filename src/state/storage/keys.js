@@ -7,4 +7,5 @@ export const epochsKey = (sessionId) => `epochs/${sessionId}`;
 export const clipsKey = (sessionId) => `clips/${sessionId}`;
 export const asideKey = (key, now) => `aside/${key}@${now}`;
 
+export const isAsideKey = (key) => key.startsWith("aside/");
 export const isHistoryKey = (key) => key.includes("/");

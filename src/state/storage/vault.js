@@ -13,6 +13,7 @@ const KEYS_PER_CALL = 40;
 export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
     const inTurn = createTurns();
     let stamped = false;
+    let erasures = 0;
 
     const put = async (pairs) => {
         const gone = pairs.filter(([, text]) => text === null).map(([key]) => key);
@@ -41,7 +42,7 @@ export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
         for (const [index, key] of keys.entries()) {
             const { value, whole } = decode(texts[index], schemaOf(key));
             if (!whole) {
-                await put([[asideKey(key, clock.now()), texts[index]]]);
+                add(asideKey(key, clock.now()), texts[index]);
                 onSetAside(key);
                 write(key, value);
             }
@@ -57,12 +58,13 @@ export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
             )
         );
 
-    const commit = async (entries) => {
+    const commit = async (makeEntries) => {
+        const erasuresBefore = erasures;
         if (!(await flush())) throw new Error("Storage refuses writes");
         await inTurn(async () => {
             const undo = [];
             try {
-                for (const part of chunk(entries, KEYS_PER_CALL)) {
+                for (const part of chunk(makeEntries(), KEYS_PER_CALL)) {
                     if (undo.length) await yieldToScreen();
                     undo.push(...(await storage.multiGet(part.map(([key]) => key))));
                     await put(part.map(([key, value]) => [key, JSON.stringify(value)]));
@@ -72,6 +74,7 @@ export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
                 throw error;
             }
         }).finally(flush);
+        if (erasures !== erasuresBefore) throw new Error("Storage was erased");
     };
 
     return {
@@ -83,7 +86,10 @@ export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
         write,
         remove: (key) => add(key, null),
         flush,
-        /** Writes every `[key, value]`, or rejects and puts back what was there. */
+        /**
+         * Writes every `[key, value]` of `makeEntries()`, or rejects and puts back what was
+         * there. It asks for them when its turn comes, so they undo no earlier write.
+         */
         commit,
         /** The length of all that is stored, which is nearly all ASCII. */
         size: async () => {
@@ -96,11 +102,13 @@ export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
             }
             return length;
         },
-        erase: () =>
-            inTurn(async () => {
+        erase: () => {
+            erasures++;
+            return inTurn(async () => {
                 waiting.clear();
                 stamped = false;
                 await put((await storage.getAllKeys()).map((key) => [key, null]));
-            })
+            });
+        }
     };
 };

@@ -1,6 +1,6 @@
 import { SECOND } from "@/utils/time/units";
 
-import { SESSION_KEY, isHistoryKey } from "./keys";
+import { SESSION_KEY, isAsideKey, isHistoryKey } from "./keys";
 
 const FIRST_RETRY = SECOND;
 const SLOWEST_RETRY = 30 * SECOND;
@@ -27,18 +27,21 @@ export const createWriteQueue = ({ put, inTurn, clock, onHealth }) => {
 
     const drain = async () => {
         round = null;
-        const [removals, slices, history, session] = [[], [], [], []];
+        const [removals, copies, slices, history, session] = [[], [], [], [], []];
         for (const [key, text] of waiting) {
             if (text === null) removals.push([key, text]);
+            else if (isAsideKey(key)) copies.push([key, text]);
             else if (key === SESSION_KEY) session.push([key, text]);
             else (isHistoryKey(key) ? history : slices).push([key, text]);
         }
-        // Removals free space for the rest. The open session is the only other copy of a
-        // night, so it is never replaced before the history is safe.
+        // Removals free space for the rest. Nothing replaces a damaged value before its copy
+        // is safe, or the open session (a night's only other copy) before the history is.
+        const removed = await save(removals);
+        const copied = await save(copies);
         const saved = [
-            await save(removals),
-            await save(slices),
-            (await save(history)) && (await save(session))
+            removed,
+            copied && (await save(slices)),
+            copied && (await save(history)) && (await save(session))
         ].every(Boolean);
 
         cancelRetry();
