@@ -8,7 +8,7 @@ import Card from "@/components/Shared/Card";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { useServices } from "@/hooks/useServices";
-import { selectZone } from "@/state/selectors/deviceSelectors";
+import { selectNow, selectZone } from "@/state/selectors/deviceSelectors";
 import { selectIsPremium } from "@/state/selectors/premiumSelectors";
 import { toMs } from "@/utils/time/units";
 import { localDay } from "@/utils/time/zone";
@@ -17,6 +17,7 @@ const PremiumCard = () => {
     const { t } = useTranslation();
     const format = useFormat();
     const { device } = useServices();
+    const now = useSelector(selectNow);
     const zone = useSelector(selectZone);
     const premium = useSelector(selectIsPremium);
     const { source, expiresAt } = useSelector((state) => state.entitlement);
@@ -25,7 +26,7 @@ const PremiumCard = () => {
     return (
         <Card icon="sparkles" title={t("paywall.title")} gap="s" testID="premium-card">
             <Text tone="muted">{t(`profile.plans.${plan}`)}</Text>
-            {premium && expiresAt && (
+            {premium && expiresAt && toMs(expiresAt) > now && (
                 <Text variant="caption">
                     {t("profile.periodEnds", {
                         date: format.date(localDay(toMs(expiresAt), zone), "full")

@@ -24,12 +24,21 @@ export const loadProducts =
         }
     };
 
+// Offline, a store may answer "nothing owned" from its own cache. Prices prove a connection.
+const confirmed = async (billing, entitlement) => {
+    if (!entitlement.premium) await billing.getProducts();
+    return entitlement;
+};
+
 /** Asks the store quietly. Out of reach, it leaves the cached entitlement to stand. */
 export const refreshEntitlement =
     () =>
     async (dispatch, getState, { billing }) => {
         const cached = getState().entitlement;
-        const fresh = await billing.getEntitlement().catch(() => null);
+        const fresh = await billing
+            .getEntitlement()
+            .then((answer) => (cached.premium ? confirmed(billing, answer) : answer))
+            .catch(() => null);
         // A purchase that landed meanwhile is newer than this answer.
         if (!fresh || getState().entitlement !== cached) return;
         if (fresh.premium || cached.premium) dispatch(entitlementChanged(fresh));
@@ -67,4 +76,6 @@ export const purchase = (productId) =>
     transact("purchase", (billing, hooks) => billing.purchase(productId, hooks));
 
 export const restorePurchase = () =>
-    transact("restore", (billing, hooks) => billing.restore(hooks));
+    transact("restore", async (billing, hooks) =>
+        confirmed(billing, await billing.restore(hooks))
+    );

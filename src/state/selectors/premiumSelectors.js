@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { FREE_NIGHTS, canUse, isPremium } from "@/utils/premium/access";
+import { canUse, freeNights, isPremium } from "@/utils/premium/access";
 
 import { selectNights } from "./nightSelectors";
 
@@ -15,5 +15,5 @@ export const selectCanUse = (state, feature) =>
 /** The nights that this user may look at, newest first. */
 export const selectVisibleNights = createSelector(
     [selectNights, (state) => selectCanUse(state, "history")],
-    (nights, all) => (all ? nights : nights.slice(0, FREE_NIGHTS))
+    (nights, all) => (all ? nights : freeNights(nights))
 );

@@ -23,6 +23,15 @@ export const PREMIUM_FEATURES = [
 export const isPremium = ({ premium, source, expiresAt, checkedAt }, now) =>
     premium && (source === "lifetime" || now <= toMs(expiresAt ?? checkedAt) + GRACE);
 
+/** What a free user sees of `nights`, newest first. Naps and false starts push none out. */
+export const freeNights = (nights) => {
+    const oldest = nights
+        .filter(({ kind, state }) => kind === "night" && state === "done")
+        .slice(0, FREE_NIGHTS)
+        .at(-1);
+    return nights.slice(0, Math.max(FREE_NIGHTS, nights.indexOf(oldest) + 1));
+};
+
 /** "alarms" means adding one more classic alarm: those that exist always ring. */
 export const canUse = (feature, { premium, alarmCount }) => {
     if (!PREMIUM_FEATURES.includes(feature))

@@ -1,12 +1,14 @@
+import { BillingError } from "@/services/billing";
+import { restorePurchase } from "@/state/actions/billingActions";
 import { selectNights } from "@/state/selectors/nightSelectors";
 import {
     selectCanUse,
     selectIsPremium,
     selectVisibleNights
 } from "@/state/selectors/premiumSelectors";
-import { PREMIUM_FEATURES, isPremium } from "@/utils/premium/access";
+import { PREMIUM_FEATURES, freeNights, isPremium } from "@/utils/premium/access";
 
-import { sleepsFrom } from "../../support/sleeps";
+import { sleepOn, sleepsFrom } from "../../support/sleeps";
 import { startTestApp } from "../../support/testApp";
 
 const subscribed = {
@@ -39,6 +41,31 @@ test("a lifetime unlock never lapses offline, and does once the store says it is
     await app.background();
     await app.foreground();
     expect(selectIsPremium(app.state())).toBe(false);
+});
+
+test("an offline store that answers with nothing owned is not believed", async () => {
+    const app = await startTestApp({ premium: true });
+    app.services.billing.fail("getProducts", { error: new BillingError("unreachable") });
+    await app.setPhone({ purchase: null });
+    await app.reopen();
+    await app.dispatch(restorePurchase());
+    expect(selectIsPremium(app.state())).toBe(true);
+    expect(app.state().toast.key).toBe("paywall.noAnswer");
+});
+
+test("naps and false starts push out none of the three free nights", () => {
+    const nights = sleepsFrom("2027-01-03", 5, "23:00-07:00").reverse();
+    const others = [
+        ...["22:10-22:11", "22:05-22:06", "22:00-22:01"].map((times) =>
+            sleepOn("2027-01-07", times, { state: "aborted" })
+        ),
+        sleepOn("2027-01-07", "14:00-14:20", { kind: "nap" })
+    ];
+    expect(freeNights([...others, ...nights])).toEqual([
+        ...others,
+        ...nights.slice(0, 3)
+    ]);
+    expect(freeNights(others)).toHaveLength(3);
 });
 
 test("when Premium lapses every alarm still rings and every night is kept", async () => {
