@@ -5,6 +5,7 @@ import Notice from "@/components/Shared/Notice";
 import { useFormat } from "@/hooks/useFormat";
 import { selectZone } from "@/state/selectors/deviceSelectors";
 import { exclusionOf } from "@/utils/sleep/sleepDays";
+import { notableGapMin, whyNoStages } from "@/utils/sleep/stagingNotes";
 import { toMs } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";
 
@@ -13,15 +14,19 @@ const Remarks = ({ night }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const zone = useSelector(selectZone);
-    const { staging } = night.summary;
+    const staging = whyNoStages(night.summary);
+    const gapMin = notableGapMin(night.summary);
     const end = toMs(night.end);
 
     const remarks = [
         exclusionOf(night) && { body: t("sleep.remarks.leftOut") },
-        ["still", "sparse"].includes(staging) && {
+        staging && {
             icon: "phone-portrait-outline",
             title: t(`sleep.remarks.staging.${staging}.title`),
             body: t(`sleep.remarks.staging.${staging}.body`)
+        },
+        gapMin && {
+            body: t("sleep.remarks.gaps", { duration: format.duration(gapMin) })
         },
         ["missed", "killed", "timeout"].includes(night.endedBy) && {
             body: t(`sleep.remarks.endedBy.${night.endedBy}`)

@@ -13,12 +13,14 @@ import { deleteClip } from "@/state/actions/clipActions";
 import { clipsKey } from "@/state/storage/keys";
 import { SoundLog } from "@/utils/model/clip";
 import { clipsOf } from "@/utils/sound/clipLog";
+import { isPartlyHeard } from "@/utils/sound/snoreTrend";
 
 import ClipRow from "./ClipRow";
 
 const SHOWN_AT_FIRST = 6;
 
-const ClipList = ({ night: { id, zone, sounds } }) => {
+const ClipList = ({ night }) => {
+    const { id, zone, sounds } = night;
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const { playingId, play, stop } = usePreview();
@@ -34,7 +36,8 @@ const ClipList = ({ night: { id, zone, sounds } }) => {
 
     const clips = log ? clipsOf(log, id) : [];
     const shown = showsAll ? clips : clips.slice(0, SHOWN_AT_FIRST);
-    const wasQuiet = !(sounds.snoreSec || sounds.talkSec || sounds.noiseSec);
+    const wasQuiet =
+        !(sounds.snoreSec || sounds.talkSec || sounds.noiseSec) && !isPartlyHeard(night);
     const whyNone = wasQuiet ? t("sounds.clips.quiet") : t("sounds.clips.gone");
 
     const remove = (clip) => {

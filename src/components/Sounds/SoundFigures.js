@@ -8,12 +8,13 @@ import Text from "@/components/Shared/Text";
 import { useSoundFormat } from "@/hooks/useSoundFormat";
 import { colors, space } from "@/theme";
 import { SOUND_TYPES } from "@/utils/model/night";
-import { isPartlyHeard } from "@/utils/sound/snoreTrend";
+import { isHeardBeyond, isPartlyHeard } from "@/utils/sound/snoreTrend";
 
 const SoundFigures = ({ night }) => {
     const { t } = useTranslation();
     const word = useSoundFormat();
     const { sounds } = night;
+    const heard = { duration: word.minutes(sounds.heardSec / 60) };
     const secondsOf = (type) => sounds[`${type}Sec`];
 
     return (
@@ -41,13 +42,8 @@ const SoundFigures = ({ night }) => {
                     <Text variant="caption">{t("sounds.loudness.note")}</Text>
                 </Group>
             )}
-            {isPartlyHeard(night) && (
-                <Notice
-                    body={t("sounds.partly", {
-                        duration: word.minutes(sounds.heardSec / 60)
-                    })}
-                />
-            )}
+            {isPartlyHeard(night) && <Notice body={t("sounds.partly", heard)} />}
+            {isHeardBeyond(night) && <Notice body={t("sounds.beyond", heard)} />}
         </>
     );
 };

@@ -36,7 +36,9 @@ export const explainRecovery = (night, t, format) => {
 
 export const explainWakeQuality = (night, t) => {
     if (night.summary.wakeQuality === null)
-        return night.firstRingAt ? t("energy.wake.missed") : t("energy.wake.noAlarm");
+        return night.firstRingAt && !night.actualWake
+            ? t("energy.wake.missed")
+            : t("energy.wake.noAlarm");
     const { snoozes: points, deep } = wakeCosts(night);
     const figures = { count: night.snoozes, points };
     if (points)

@@ -57,6 +57,15 @@ export const wakeCosts = ({ snoozes = 0, summary }) => {
     return { snoozes: Math.min(SNOOZE_POINTS * snoozes, 100 - deep), deep };
 };
 
+/** Corrected times can leave the alarm outside the night. They are typed to the minute. */
+const wokeToAlarm = (night) => {
+    if (!night.actualWake) return false;
+    const { start, end } = sleepWindowOf(night);
+    const stopped = toMs(night.actualWake);
+    const rang = Math.min(toMs(night.firstRingAt ?? night.actualWake), stopped);
+    return stopped >= start && rang < end + MINUTE;
+};
+
 /** The three scores, 0–100 or null, of a Night whose other summary fields are filled. */
 export const scoreNight = (night) => {
     const recovery = recoveryCosts(night);
@@ -64,6 +73,6 @@ export const scoreNight = (night) => {
     return {
         alignment: alignmentOf(night)?.score ?? null,
         recovery: 100 - recovery.duration - recovery.awakenings,
-        wakeQuality: night.actualWake ? 100 - wake.snoozes - wake.deep : null
+        wakeQuality: wokeToAlarm(night) ? 100 - wake.snoozes - wake.deep : null
     };
 };

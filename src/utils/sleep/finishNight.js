@@ -1,16 +1,27 @@
 import * as v from "valibot";
 
-import { scoreNight } from "@/utils/energy/scores";
+import { scoreNight, solarWindowOf } from "@/utils/energy/scores";
 import { Night } from "@/utils/model/night";
 import { range } from "@/utils/numbers";
 import { solarNightFor } from "@/utils/sun/solarNight";
-import { MINUTE, toIso, toMs } from "@/utils/time/units";
+import { DAY, MINUTE, toIso, toMs } from "@/utils/time/units";
 
 import { EPOCHS_MAX, packMinutes, unpackMinutes } from "./epochCodec";
 import { estimateStages, summariseStages } from "./stages";
 
-const solarFields = ({ lat = null, lon = null }, start, end) => {
-    if (lat === null || lon === null) return {};
+// A night from a spreadsheet has a solar night but no place, so it cannot follow to a new date.
+const hasLeftSolarNight = (fields, start, end) => {
+    const solar = solarWindowOf(fields);
+    return solar && Math.abs((solar.start + solar.end) / 2 - (start + end) / 2) > DAY / 2;
+};
+
+const solarFields = (fields, start, end) => {
+    const { lat = null, lon = null } = fields;
+    if (lat === null || lon === null) {
+        return hasLeftSolarNight(fields, start, end)
+            ? { solarNightStart: null, solarNightEnd: null, solarNightFallback: false }
+            : {};
+    }
     const solar = solarNightFor({ lat, lon }, start, end);
     return {
         solarNightStart: toIso(solar.start),

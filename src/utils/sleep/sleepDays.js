@@ -1,3 +1,4 @@
+import { sum } from "@/utils/numbers";
 import { toMs } from "@/utils/time/units";
 import { localDay } from "@/utils/time/zone";
 
@@ -23,6 +24,21 @@ const outranks = (night, other) =>
 const standsAlone = (night) =>
     night.kind !== "nap" || night.summary.durationMin >= FULL_SLEEP_MIN;
 
+/** Imported records can overlap, and no minute is slept twice. */
+const totalSleptMin = (sleeps) => {
+    if (sleeps.length === 1) return sleptMin(sleeps[0]);
+    let countedTo = -Infinity;
+    const minutes = [...sleeps]
+        .sort((a, b) => toMs(a.start) - toMs(b.start))
+        .map((night) => {
+            const [start, end] = [toMs(night.start), toMs(night.end)];
+            const fresh = end - Math.max(start, countedTo);
+            countedTo = Math.max(countedTo, end);
+            return fresh > 0 ? (sleptMin(night) * fresh) / (end - start) : 0;
+        });
+    return Math.round(sum(minutes));
+};
+
 /**
  * The sleeps that count, added up under their date of waking, oldest date first. `main` is
  * the longest. A date with only a short nap is left out: its night was not tracked.
@@ -38,8 +54,8 @@ export const groupSleepDays = (nights) => {
         if (sleepDay.sleeps.length && outranks(night, sleepDay.main))
             sleepDay.main = night;
         sleepDay.sleeps.push(night);
-        sleepDay.asleepMin += sleptMin(night);
     }
+    byDay.forEach((sleepDay) => (sleepDay.asleepMin = totalSleptMin(sleepDay.sleeps)));
     return [...byDay.values()]
         .filter(({ sleeps }) => sleeps.some(standsAlone))
         .sort((a, b) => a.day - b.day);

@@ -8,6 +8,7 @@ const DEEP_AFTER_MIN = 20;
 const REM_AFTER_ONSET_MIN = 90;
 const AWAKENING_MIN = 3;
 const COVERAGE_NEEDED = 0.7;
+export const SLIGHT_GAP_MIN = 4;
 // The average falls through "light" after every waking, which is not yet light sleep.
 const REM_AFTER_WAKING_MIN = 10;
 // A long stillness is the way down to deep sleep, except late, when REM fills the night.
@@ -107,14 +108,18 @@ const countAwakenings = (stages) => {
     return awakenings;
 };
 
-/** Minutes per stage, minutes before the first sleep (null if none came), and awakenings. */
+/**
+ * Minutes per stage, awakenings, and minutes before the first sleep: null if none came, or
+ * if it may have come in a gap.
+ */
 export const summariseStages = (stages) => {
     const stageMinutes = Object.fromEntries(STAGES.map((stage) => [stage, 0]));
     for (const stage of stages) if (stage) stageMinutes[stage]++;
     const onset = stages.findIndex(isAsleep);
+    const unseenMin = stages.slice(0, onset).filter((stage) => stage === null).length;
     return {
         stageMinutes,
-        latencyMin: onset < 0 ? null : onset,
+        latencyMin: onset < 0 || unseenMin > SLIGHT_GAP_MIN ? null : onset,
         awakenings: onset < 0 ? 0 : countAwakenings(stages.slice(onset))
     };
 };

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { alignmentOf } from "@/utils/energy/scores";
 import { NOTE_MAX, Night, TAG_MAX } from "@/utils/model/night";
 import { finishNight } from "@/utils/sleep/finishNight";
 import { offeredTags } from "@/utils/sleep/tags";
@@ -46,7 +47,11 @@ const measuresOf = ({ asleepMin = null, awakeMin, snoreSec = null }, { start, en
 
 /** Eastsill's own figures come back as exported, unless the times were edited since. */
 const withOwnFields = (night, { summary, ...fields }) => {
-    const isIntact = Math.abs(summary.durationMin - night.summary.durationMin) <= 1;
+    // A row moved as a whole keeps its length, but no longer gives its own alignment.
+    const alignment = alignmentOf({ ...fields, start: night.start, end: night.end });
+    const isMoved = Math.abs(alignment?.score - summary.alignment) > 1;
+    const isIntact =
+        !isMoved && Math.abs(summary.durationMin - night.summary.durationMin) <= 1;
     const own = isIntact
         ? { ...fields, summary: { ...night.summary, ...summary } }
         : { kind: fields.kind };

@@ -109,3 +109,10 @@ describe("sleepTrend", () => {
         expect(weekTo("2027-01-12", shifts).meanBedtimeMin).toBeNull();
     });
 });
+
+test("records that overlap count each minute once", () => {
+    const sleeps = ["23:05-07:10", "02:00-03:00", "23:00-07:00", "14:00-15:00"].map(
+        (times) => sleepOn("2027-01-10", times)
+    );
+    expect(groupSleepDays(sleeps)).toMatchObject([{ asleepMin: 490 + 60 }]);
+});

@@ -2,6 +2,7 @@ import { createI18n } from "@/locales";
 import { saveNight } from "@/state/actions/nightActions";
 import { submitNight } from "@/state/actions/nightEditActions";
 import { selectNights } from "@/state/selectors/nightSelectors";
+import { explainWakeQuality } from "@/utils/energy/explain";
 import { range } from "@/utils/numbers";
 import { packMinutes } from "@/utils/sleep/epochCodec";
 import { finishNight } from "@/utils/sleep/finishNight";
@@ -17,8 +18,8 @@ const submit = (app, id, start, end, rest) =>
     );
 
 // Awake for the first hour, then lightly asleep.
-const withTrackedNight = async () => {
-    const fields = sleepOn("2027-02-05", "23:00-07:00", { origin: "tracked" });
+const withTrackedNight = async (rest) => {
+    const fields = sleepOn("2027-02-05", "23:00-07:00", { origin: "tracked", ...rest });
     const minutes = range(0, 480).map((n) => ({
         motion: n < 60 ? 0.8 : 0.2,
         noiseDb: null,
@@ -75,6 +76,48 @@ test("a correction restages the night, and undoing it loses nothing", async () =
 
     await submit(app, night.id, "04T23:00", "05T07:00");
     expect(selectNights(app.state())).toEqual([night]);
+});
+
+test("a mistyped year is refused", async () => {
+    const { app } = await withTrackedNight();
+    const start = Date.parse("0027-02-03T23:00Z");
+    expect(await submit(app, undefined, "03T23:00", "04T07:00", { start })).toEqual({
+        reason: "long"
+    });
+});
+
+test("time before the recording began is not time spent falling asleep", async () => {
+    const { app, night } = await withTrackedNight();
+    await submit(app, night.id, "04T21:00", "05T07:00");
+    expect(selectNights(app.state())[0].summary).toMatchObject({
+        staging: "staged",
+        latencyMin: null
+    });
+});
+
+test("a night corrected to end before its alarm has no wake quality", async () => {
+    const { app, night } = await withTrackedNight({
+        firstRingAt: "2027-02-05T06:51:00Z",
+        actualWake: "2027-02-05T07:00:00Z",
+        snoozes: 1
+    });
+    await submit(app, night.id, "04T23:00", "05T05:00");
+    const [early] = selectNights(app.state());
+    expect(early.summary.wakeQuality).toBeNull();
+    expect(explainWakeQuality(early, app.services.i18n.t)).toMatch(/^No alarm ended/);
+
+    await submit(app, night.id, "04T23:00", "05T07:20");
+    expect(selectNights(app.state())[0].summary.wakeQuality).toBe(80);
+});
+
+test("a night with no place keeps its solar night only while it keeps its date", async () => {
+    const { app } = await withTrackedNight();
+    const night = { ...sleepOn("2027-02-03", "23:00-07:00"), lat: null, lon: null };
+    await app.dispatch(saveNight(night));
+    await submit(app, night.id, "02T23:30", "03T07:00");
+    expect(selectNights(app.state())[1].summary.alignment).toBe(100);
+    await submit(app, night.id, "01T23:30", "02T07:00");
+    expect(selectNights(app.state())[1].summary.alignment).toBeNull();
 });
 
 test("a typed tag joins the one it matches", () => {

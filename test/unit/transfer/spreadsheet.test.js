@@ -94,6 +94,15 @@ test("times edited in the spreadsheet are scored afresh", async () => {
     expect(summary.recovery).toBeLessThan(nightWith().summary.recovery);
 });
 
+test("a row moved as a whole is scored afresh", async () => {
+    const file = (await exported(nightWith()))
+        .replace("03-27 23:10:00", "03-28 09:10:00")
+        .replace("07:40:00", "17:40:00");
+    const [{ summary }] = (await importFile(file)).nights;
+    expect(summary.durationMin).toBe(450);
+    expect(summary.alignment ?? 0).toBe(0);
+});
+
 test("a value that cannot be is refused with its line", async () => {
     const file = (await exported(nightWith())).replace("manual", "dreamt");
     expect(reasons(await importFile(file))).toEqual([[2, "badValue"]]);
