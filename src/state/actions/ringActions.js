@@ -2,7 +2,7 @@ import { createAction } from "@reduxjs/toolkit";
 
 import { canSnooze, isTest, isTooOld, sharePart } from "@/utils/alarms/occurrence";
 import { rulesOf } from "@/utils/alarms/rules";
-import { fallenDue } from "@/utils/alarms/timeline";
+import { fallenDue, jumpedOver } from "@/utils/alarms/timeline";
 import { HOUR, SECOND } from "@/utils/time/units";
 
 import {
@@ -52,6 +52,8 @@ export const catchUp =
         if (!hasPassed && isBasisCurrent(state.ring, setup, at)) return;
 
         const due = hasPassed ? fallenDue(state.ring, setup, at) : [];
+        // Someone who is carried over a border in their sleep has still to be woken.
+        if (state.session) due.push(...jumpedOver(state.ring, setup, at));
         const last = due[due.length - 1];
         for (const occurrence of due) {
             // A night that was slept through, with the app suspended, has to be closed.

@@ -1,14 +1,17 @@
 import { dateToDay, weekdayOf } from "@/utils/time/calendar";
-import { DAY, MINUTE } from "@/utils/time/units";
+import { DAY, HOUR, MINUTE } from "@/utils/time/units";
 import { instantAt, localDay, offsetAt } from "@/utils/time/zone";
 
 import { byTime, makeOccurrence, mergeByMinute } from "./occurrence";
 import { rulesOf, sameClockTime } from "./rules";
 
 const REACH = 30 * DAY;
-const DAYS_AFTER_PAUSE = 8;
+// Two weeks, so that a weekly alarm comes back even when its first date is skipped.
+const DAYS_AFTER_PAUSE = 15;
 // An offset, and a place across the date line, can each move a ring off its own date.
 const STRAY_DAYS = 2;
+// A longer jump is a flight or the date line, and leaves no morning to be woken for.
+const BORDER_JUMP = 3 * HOUR;
 
 const resumeDayOf = ({ pausedUntil }) => (pausedUntil ? dateToDay(pausedUntil) : null);
 
@@ -86,4 +89,19 @@ export const fallenDue = (ring, setup, now) => {
     return mergeByMinute([...open, ...ring.timers])
         .filter(({ at }) => at <= now)
         .map((due) => ({ ...due, turns: due.turns.filter(isSpent) }));
+};
+
+const whereOf = ({ zone, settings }) => `${zone} ${settings.lat} ${settings.lon}`;
+
+/** The rings to come that a move to the zone or place of `setup` has just put in the past. */
+export const jumpedOver = (ring, setup, now) => {
+    if (!ring.basis || whereOf(ring.basis.setup) === whereOf(setup)) return [];
+    const rules = rulesOf(setup);
+    const isJustPast = ({ source, day }) => {
+        const at = rules.find((rule) => rule.source === source)?.timeOn(day);
+        return at <= now && at >= now - BORDER_JUMP;
+    };
+    return between(ring, now, now + DAY)
+        .open.filter(({ at, turns }) => at > now && turns.some(isJustPast))
+        .map((occurrence) => ({ ...occurrence, at: now }));
 };

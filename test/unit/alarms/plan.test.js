@@ -150,7 +150,7 @@ describe("occurrences", () => {
     test("a pause longer than the plan still ends by itself", () => {
         const plan = planOf([daily(7)], { settings: { pausedUntil: "2027-03-20" } });
         expect(timesOf(plan)[0]).toBe("03-20 07:00");
-        expect(counts(plan)).toEqual([8, 2, 0, 1]);
+        expect(counts(plan)).toEqual([15, 2, 0, 1]);
     });
 });
 
