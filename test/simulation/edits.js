@@ -61,9 +61,7 @@ const moveAlarm = ({ oracle, dice, alarm }) => {
     if (time.hour === alarm.hour && time.minute === alarm.minute) return null;
     Object.assign(alarm, time);
     forgetSkips(alarm);
-    for (const date of alarm.silent) {
-        date.until = date.at + (date.once || !alarm.repeatDays.length ? 0 : 30 * MINUTE);
-    }
+    for (const date of alarm.silent) date.until = date.at;
     return actions.saveAlarm({ id: alarm.id, ...time });
 };
 

@@ -52,9 +52,8 @@ export const nextRing = (oracle, now) => {
 };
 
 export const silenceTurn = ({ alarm, day, at }, skipped) => {
-    const once = !alarm.repeatDays.length;
     alarm.silent = alarm.silent.filter((date) => date.skipped || date.day >= day - 60);
-    alarm.silent.push({ day, at, until: at + 12 * HOUR, skipped, once });
+    alarm.silent.push({ day, at, until: at + 12 * HOUR, skipped });
 };
 
 export const passRing = (oracle, { parts }) => {

@@ -3,7 +3,7 @@ import * as v from "valibot";
 
 import { isTest, merge, partsOf, sharePart, snoozeOf } from "@/utils/alarms/occurrence";
 import { Ring } from "@/utils/model/ring";
-import { DAY, HOUR, MINUTE } from "@/utils/time/units";
+import { DAY, HOUR } from "@/utils/time/units";
 
 import * as alarms from "../actions/alarmActions";
 import * as rings from "../actions/ringActions";
@@ -12,8 +12,6 @@ import { settingsChanged } from "../actions/settingsActions";
 
 // Later than this, the same date is a new morning: the traveller has crossed the date line.
 const SAME_MORNING = 12 * HOUR;
-// A repeating alarm that has rung, and is then set later than this, is wanted again today.
-const SAME_RING = 30 * MINUTE;
 // A clock that is put back by more than this was wrong, and what rang by it does not count.
 const CLOCK_SLIP = 2 * HOUR;
 const FINISHED_KEPT = 64;
@@ -118,11 +116,11 @@ export const ringReducer = createReducer(v.parse(Ring, {}), (builder) =>
         .addCase(alarms.cancelNap, (state) => silence(state, "nap"))
         .addCase(alarms.deleteAlarm, (state, { payload }) => silence(state, payload))
         .addCase(alarms.alarmSaved, (state, { payload: { alarm, retimed } }) => {
-            const once = !alarm.repeatDays.length;
-            if (retimed || once) dropSkips(state, alarm.id);
+            if (retimed || !alarm.repeatDays.length) dropSkips(state, alarm.id);
             if (!retimed) return;
+            // A new time that is still to come rings today, even if the old one has rung.
             for (const turn of state.closed.filter(({ source }) => source === alarm.id)) {
-                turn.until = once || turn.once ? turn.rangAt : turn.at + SAME_RING;
+                turn.until = turn.rangAt;
             }
         })
         .addCase(classicSwitched, (state, { payload }) => {

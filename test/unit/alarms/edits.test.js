@@ -69,7 +69,8 @@ describe("an edit around the ring time", () => {
     });
 
     test.each([
-        ["a nudge waits for tomorrow", daily(7), { minute: 15 }, "01-13 07:15"],
+        ["a few minutes more ring today", daily(7), { minute: 15 }, "01-12 07:15"],
+        ["a new label waits for tomorrow", daily(7), { label: "Gym" }, "01-13 07:00"],
         ["a time later in the day rings today", daily(7), { hour: 14 }, "01-12 14:00"],
         [
             "a one-off can be used again at once",
@@ -174,6 +175,16 @@ describe("skipping", () => {
         await app.dispatch(skipNext("alarm-1"));
         await app.advanceTo(tuesday("07:00"));
         expect([ringing(app), ...statusOf(app)]).toEqual([null, "01-13 07:00", null]);
+    });
+
+    test("the first date after a long pause leaves the next one armed", async () => {
+        const app = await startMorning({
+            alarms: [{ hour: 7, repeatDays: [1] }],
+            settings: { pausedUntil: "2027-03-02" }
+        });
+        await app.dispatch(skipNext("alarm-1"));
+        expect(statusOf(app)).toEqual(["03-15 07:00", "03-08 07:00"]);
+        expect(nextArmed(app)).toBe("03-15 07:00");
     });
 
     test("one alarm leaves another in its minute, and an occurrence takes both", async () => {
