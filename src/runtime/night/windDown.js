@@ -10,6 +10,7 @@ const FADE_STEP = 5 * SECOND;
 /** Plays the soft tone until the timer ends, then moves the Session on to tracking. */
 export const createWindDown = ({ store, services: { audio, clock } }) => {
     let endsAt = null;
+    let chosenMin = null;
     let playing = false;
     let cancelStep = () => {};
 
@@ -40,12 +41,13 @@ export const createWindDown = ({ store, services: { audio, clock } }) => {
 
     return {
         follow: (session) => {
-            const before = endsAt;
+            const before = chosenMin;
+            chosenMin = store.getState().settings.windDownMin;
             endsAt = selectWindDownEnd(store.getState());
             if (session.state === "winding") return step();
             stop();
             // Someone whose last choice was "Off" can still choose a wind-down tonight.
-            const lengthened = endsAt > Math.max(before, clock.now());
+            const lengthened = chosenMin > before && endsAt > clock.now();
             if (lengthened && session.state === "tracking" && !session.firstRingAt) {
                 store.dispatch(sessionChanged({ state: "winding" }));
             }

@@ -157,6 +157,14 @@ describe("naps", () => {
         }
     );
 
+    test("sleeping on after one makes it the night, still with no wind-down", async () => {
+        const app = await startInBed({ napMin: 20, settings: { windDownMin: 30 } });
+        await app.until(20);
+        await app.dispatch(stopRing({ sleepOn: true }));
+        expect(app.session()).toMatchObject({ kind: "night", state: "tracking" });
+        expect(app.services.speaker.playing()).toBeNull();
+    });
+
     test("one that is cut short is not aborted, and takes only its own alarm with it", async () => {
         const app = await startInBed({ napMin: 20 });
         await app.until(5);
