@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import AlarmScreen from "@/components/Alarm/AlarmScreen";
+import { armNap } from "@/state/actions/alarmActions";
 import { snoozeRing } from "@/state/actions/ringActions";
 
+import { daily } from "../support/alarms";
 import { renderScreen } from "../support/renderScreen";
 
 const press = (role, name) =>
@@ -44,6 +46,24 @@ test("a pending snooze shows, and can be cancelled", async () => {
     await app.dispatch(snoozeRing());
     expect(screen.getByText("Snoozing until 22:10")).toBeOnTheScreen();
     await press("button", /cancel the snooze/);
+    await app.settle();
+    expect(app.pending()).toEqual([]);
+});
+
+test("a snoozed alarm counts down to its snooze, and offers no skip", async () => {
+    const app = await renderScreen(<AlarmScreen />, { alarms: [daily(22, 1)] });
+    expect(screen.getByText("Skip next")).toBeOnTheScreen();
+    await app.advanceTo("2027-01-11T22:01:20Z");
+    await app.dispatch(snoozeRing());
+    expect(screen.getByText(/^Rings in 9\smin$/)).toBeOnTheScreen();
+    expect(screen.queryByText("Skip next")).toBeNull();
+});
+
+test("a nap's alarm that is left armed shows, and can be cancelled", async () => {
+    const app = await renderScreen(<AlarmScreen />);
+    await app.dispatch(armNap(Date.parse("2027-01-11T22:45:00Z")));
+    expect(screen.getByText("Rings at 22:45")).toBeOnTheScreen();
+    await press("button", "Cancel");
     await app.settle();
     expect(app.pending()).toEqual([]);
 });

@@ -3,10 +3,12 @@ import { useDispatch, useSelector } from "react-redux";
 
 import Notice from "@/components/Shared/Notice";
 import { useFormat } from "@/hooks/useFormat";
+import { cancelNap } from "@/state/actions/alarmActions";
 import { cancelSnooze, dismissMissed } from "@/state/actions/ringActions";
 import { settingsChanged } from "@/state/actions/settingsActions";
 import {
     selectMissed,
+    selectNextBySource,
     selectPlanFailed,
     selectUpcoming
 } from "@/state/selectors/alarmSelectors";
@@ -23,6 +25,8 @@ const AlarmNotices = () => {
     const planFailed = useSelector(selectPlanFailed);
     const missed = useSelector(selectMissed);
     const snoozes = useSelector(selectUpcoming).filter(({ snoozed }) => snoozed);
+    // A nap's alarm outlives its Session when the app is killed.
+    const nap = useSelector(selectNextBySource).nap.next;
     const resumeDay = useSelector(selectResumeDay);
 
     const offer = (title, makeAction) => [
@@ -56,6 +60,14 @@ const AlarmNotices = () => {
                     actions={offer(t("alarm.snooze.cancel"), () => cancelSnooze(snooze))}
                 />
             ))}
+            {nap && !nap.snoozed && (
+                <Notice
+                    icon="timer-outline"
+                    title={t("ring.sources.nap")}
+                    body={t("night.nap.rings", { time: format.time(nap.at) })}
+                    actions={offer(t("common.actions.cancel"), cancelNap)}
+                />
+            )}
             {resumeDay !== null && (
                 <Notice
                     icon="pause-circle-outline"

@@ -10,7 +10,8 @@ import { skipNext, unskip } from "@/state/actions/alarmActions";
 import { selectNextBySource } from "@/state/selectors/alarmSelectors";
 import { selectNow, selectZone } from "@/state/selectors/deviceSelectors";
 import { TARGET, space } from "@/theme";
-import { DAY, MINUTE } from "@/utils/time/units";
+import { minuteOf } from "@/utils/alarms/occurrence";
+import { DAY } from "@/utils/time/units";
 import { localDay } from "@/utils/time/zone";
 
 /** When an alarm rings next, and the way to skip that ring or take the skip back. */
@@ -27,9 +28,11 @@ const NextRing = ({ source, name, repeats }) => {
     const wordsFor = ({ at }) =>
         at - now <= DAY
             ? t("alarm.next.in", {
-                  duration: format.duration(Math.ceil((at - now) / MINUTE))
+                  duration: format.duration(Math.max(1, minuteOf(at) - minuteOf(now)))
               })
             : t("alarm.next.on", { date: dateOf(at) });
+    // Beside a snooze, "Skip next" would seem to mean it and cost tomorrow's alarm.
+    const canSkip = repeats && !next?.snoozed;
     const action = skippedAt ? "undo" : "skip";
 
     return (
@@ -42,7 +45,7 @@ const NextRing = ({ source, name, repeats }) => {
                 )}
                 {next && <Text variant="label">{wordsFor(next)}</Text>}
             </Group>
-            {(repeats || skippedAt) && (
+            {(canSkip || skippedAt) && (
                 <Button
                     variant="plain"
                     title={t(`alarm.next.actions.${action}`)}

@@ -10,9 +10,9 @@ import Card from "@/components/Shared/Card";
 import Text from "@/components/Shared/Text";
 import Time from "@/components/Shared/Time";
 import { useFormat } from "@/hooks/useFormat";
-import { selectNow, selectZone } from "@/state/selectors/deviceSelectors";
+import { selectZone } from "@/state/selectors/deviceSelectors";
 import { selectSettings } from "@/state/selectors/settingsSelectors";
-import { nextWake } from "@/utils/sun/wakeOutlook";
+import { selectDraftRingAt } from "@/state/selectors/sunriseSelectors";
 import { localDay, localMinute } from "@/utils/time/zone";
 
 /** The offset and the limits, with the wake times that they would give. */
@@ -24,7 +24,7 @@ const SunriseTiming = ({ draft, onChange }) => {
     const settings = useMemo(() => ({ ...saved, ...draft }), [saved, draft]);
     // The year may trail a fast drag, so that the slider never does.
     const drawn = useDeferredValue(settings);
-    const { at } = nextWake(settings, useSelector(selectNow), zone);
+    const at = useSelector((state) => selectDraftRingAt(state, draft));
 
     return (
         <>

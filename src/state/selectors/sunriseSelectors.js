@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
 import { sunriseWake } from "@/utils/alarms/sunriseWake";
+import { timelineOf } from "@/utils/alarms/timeline";
 import { awkwardWake, nextWake } from "@/utils/sun/wakeOutlook";
 import { localMinute } from "@/utils/time/zone";
 
@@ -20,6 +21,24 @@ export const selectSunriseWake = createSelector(
         return turn
             ? sunriseWake(settings, turn.day, zone)
             : nextWake(settings, now, zone);
+    },
+    LATEST_ONLY
+);
+
+/** When the alarm would next ring with `changes` saved: past a pause, a skip or today's ring. */
+export const selectDraftRingAt = createSelector(
+    [
+        selectSettings,
+        (_, changes) => changes,
+        ({ ring }) => ring.closed,
+        selectNow,
+        selectZone
+    ],
+    (saved, changes, closed, now, zone) => {
+        const settings = { ...saved, ...changes, sunriseEnabled: true };
+        const basis = { at: now, setup: { settings, alarms: [], zone } };
+        const [next] = timelineOf({ basis, closed, timers: [] }).upcoming;
+        return (next ?? nextWake(settings, now, zone)).at;
     },
     LATEST_ONLY
 );
