@@ -1,54 +1,7 @@
 import { range } from "@/utils/numbers";
-import { ANALYSIS_RATE } from "@/utils/sound/spectrum";
 
+import { pulses, resonate, shake, swell, wander } from "./shaping";
 import { atLevel, filter, mixInto, samplesIn, whiteNoise } from "./signal";
-
-/** A smooth random curve of about unit size that turns `perSec` times a second. */
-const wander = (length, perSec, chance) => {
-    const step = perSec / ANALYSIS_RATE;
-    const points = whiteNoise(Math.ceil(length * step) + 2, chance);
-    return new Float32Array(length).map((_, i) => {
-        const point = Math.floor(i * step);
-        return points[point] + (points[point + 1] - points[point]) * (i * step - point);
-    });
-};
-
-/** Pulses that die away within `decaySec`, at the rate `hzAt(sample)` give or take `jitter`. */
-export const pulses = (length, hzAt, { decaySec, jitter }, chance) => {
-    const fade = Math.exp(-1 / (decaySec * ANALYSIS_RATE));
-    let [due, value] = [0, 0];
-    return new Float32Array(length).map((_, i) => {
-        value *= fade;
-        if (i >= due) {
-            value += 1 + 2 * jitter * chance.noise();
-            due += (ANALYSIS_RATE / hzAt(i)) * (1 + jitter * chance.noise());
-        }
-        return value;
-    });
-};
-
-/** The sound through resonances of `{ hz, q, db }`, each brought to its level. */
-export const resonate = (samples, resonances) =>
-    resonances.reduce(
-        (sound, { hz, q, db }) =>
-            mixInto(
-                sound,
-                atLevel(filter(filter(samples, "band", hz, q), "band", hz, 1), db)
-            ),
-        new Float32Array(samples.length)
-    );
-
-/** Fades in and out. A low `softness` gives a flat top, and `skew` moves the peak. */
-export const swell = (samples, softness, skew = 1) =>
-    samples.map(
-        (sample, i) =>
-            sample * Math.sin(Math.PI * (i / samples.length) ** skew) ** softness
-    );
-
-const shake = (samples, perSec, depth, chance) => {
-    const curve = wander(samples.length, perSec, chance);
-    return samples.map((sample, i) => sample * Math.exp(depth * curve[i]));
-};
 
 const drawResonances = (count, lowHz, highHz, chance) =>
     range(0, count).map(() => ({
@@ -94,7 +47,7 @@ export const snoring = (length, chance) => {
         chance.between(-45, -14),
         chance.scale(0.03, 0.4)
     ];
-    const inSec = chance.scale(0.6, 1.9);
+    const inSec = chance.scale(0.6, 2.5);
     const breath = () => {
         const size = samplesIn(inSec * chance.between(0.85, 1.15));
         const drift = wander(size, chance.scale(2, 10), chance);
@@ -166,6 +119,48 @@ export const machine = (length, chance) => {
     );
     const uneven = shake(sound, chance.scale(0.3, 2), chance.between(0, 0.5), chance);
     return chance.happens(0.3) ? swell(uneven, chance.between(0.5, 2)) : uneven;
+};
+
+/** A door or a bed frame: slow pulses like a palate's, but they glide, ring and move no air. */
+export const creaking = (length, chance) => {
+    const wood = drawResonances(7, 200, 4500, chance).map((peak) => ({
+        ...peak,
+        q: 3 * peak.q
+    }));
+    const creak = () => {
+        const [size, hz] = [samplesIn(chance.scale(0.4, 3)), chance.scale(15, 500)];
+        const [glide, depth] = [
+            wander(size, chance.scale(0.7, 5), chance),
+            chance.between(0.15, 0.6)
+        ];
+        const slips = pulses(
+            size,
+            (i) => hz * Math.exp(depth * glide[i]),
+            { decaySec: 0.0002, jitter: chance.scale(0.005, 0.1) },
+            chance
+        );
+        return swell(shake(resonate(slips, wood), 4, 0.4, chance), chance.scale(0.2, 1));
+    };
+    return repeatEvery(length, chance.between(1.5, 5), creak, chance);
+};
+
+/** A phone buzzing on a table: a snore's pitch and pace, but dead steady. */
+export const buzzing = (length, chance) => {
+    const [hz, seconds] = [chance.scale(110, 260), chance.scale(0.3, 1.5)];
+    const turns = pulses(
+        samplesIn(seconds),
+        () => hz,
+        { decaySec: chance.scale(0.0005, 0.01), jitter: 0.001 },
+        chance
+    );
+    const buzz = swell(
+        resonate(turns, [
+            { hz, q: 4, db: 0 },
+            ...drawResonances(chance.below(4), 200, 3000, chance)
+        ]),
+        0.1
+    );
+    return repeatEvery(length, seconds * chance.between(1.3, 3), () => buzz, chance);
 };
 
 /** Someone turning over: bedding that scrapes, and a mattress that thumps. */

@@ -2,6 +2,7 @@ import { range } from "@/utils/numbers";
 import { ANALYSIS_RATE } from "@/utils/sound/spectrum";
 
 import { createChance } from "../../scripts/train/chance";
+import { pulses, resonate, swell } from "../../scripts/train/shaping";
 import {
     atLevel,
     changeRate,
@@ -11,7 +12,6 @@ import {
     sine,
     whiteNoise
 } from "../../scripts/train/signal";
-import { pulses, resonate, swell } from "../../scripts/train/synthesise";
 
 // The first three formants of "ah", "ee", "eh" and "aw".
 const VOWELS = [

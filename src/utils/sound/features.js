@@ -8,12 +8,15 @@ export const HOP_SIZE = 320;
 
 const TEXTURE_FEATURES = HARMONIC_FEATURES + FLUTTER_FEATURES;
 export const FRAME_FEATURES = BAND_COUNT + TEXTURE_FEATURES;
-export const INPUT_FEATURES = 2 * BAND_COUNT + TEXTURE_FEATURES;
+export const INPUT_FEATURES = 2 * BAND_COUNT + TEXTURE_FEATURES + 2;
 
 const SILENCE = 1e-14;
 const RANGE_DB = 60;
 const UNIT_DB = 15;
 const BACKGROUND_QUANTILE = 0.2;
+const FOREGROUND_QUANTILE = 0.9;
+const USUAL_FRAMES = 120;
+const USUAL_CONTRAST_DB = 15;
 
 /**
  * A job that measures a sound at the analysis rate. Gives a row for each frame: its mel
@@ -44,7 +47,8 @@ export function* measureFrames(samples) {
 /**
  * A job that turns measured frames into the network's input. Each band is given twice:
  * against the sound's peak, which takes out the distance, and against the band's own
- * background, which takes out the microphone and the fan.
+ * background, which takes out the microphone and the fan. Every row ends with the whole
+ * sound's length and liveliness: one steady second may be a snore, but five are not.
  */
 export function* toInput(frames) {
     const bandCount = BAND_COUNT;
@@ -53,15 +57,20 @@ export function* toInput(frames) {
     const column = new Float32Array(count);
     const backgrounds = new Float32Array(bandCount);
     let peak = -Infinity;
+    let contrast = 0;
     for (let band = 0; band < bandCount; band++) {
         for (let i = 0; i < count; i++) column[i] = frames[i * FRAME_FEATURES + band];
         column.sort();
         backgrounds[band] = column[Math.floor(count * BACKGROUND_QUANTILE)];
         peak = Math.max(peak, column[count - 1]);
+        const foreground = column[Math.floor(count * FOREGROUND_QUANTILE)];
+        contrast += Math.min(foreground - backgrounds[band], RANGE_DB / 2) / bandCount;
         if (band % 4 === 0) yield;
     }
 
     const floor = peak - RANGE_DB;
+    const length = Math.min(1, Math.log2(count / USUAL_FRAMES));
+    const liveliness = Math.log2((contrast + 1) / USUAL_CONTRAST_DB);
     for (let frame = 0, from = 0, to = 0; frame < count; frame++) {
         for (let band = 0; band < bandCount; band++) {
             const db = Math.max(frames[from++], floor);
@@ -70,6 +79,8 @@ export function* toInput(frames) {
                 Math.max(0, db - Math.max(backgrounds[band], floor)) / UNIT_DB - 0.5;
         }
         for (let i = 0; i < TEXTURE_FEATURES; i++) input[to++] = frames[from++];
+        input[to++] = length;
+        input[to++] = liveliness;
         if (frame % 32 === 0) yield;
     }
     return input;
