@@ -11,7 +11,8 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const HEAD_CHARS = 64 * 1024;
 const HEAD_LINES = 50;
 
-const plain = (title) => title.toLowerCase().replace(/[^a-z]/g, "");
+// Zero bytes stay, so that a file saved as UTF-16 does not pass for a known one.
+const plain = (title) => title.toLowerCase().replace(/[^a-z\0]/g, "");
 
 /** `{ format, places }` if the cells are a header: where each column is, or -1. */
 export const readHeader = (cells) => {

@@ -116,3 +116,11 @@ test("however a spreadsheet saves a file, it gives the same nights", async () =>
         })
     );
 });
+
+test("a file saved as UTF-16 is refused whole, with the advice to save it as UTF-8", async () => {
+    const text =
+        "\uFEFFsid\tstart\tstop\trating\r\n1\t1772579700000\t1772604300000\t4\r\n";
+    await expect(importFile(Buffer.from(text, "utf16le"))).rejects.toMatchObject({
+        code: "unknownFormat"
+    });
+});
