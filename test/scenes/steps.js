@@ -32,9 +32,9 @@ export const press =
     };
 
 export const pressId =
-    (testId, position = 0) =>
+    (testId) =>
     ({ page }) =>
-        page.getByTestId(testId).nth(position).click();
+        page.getByTestId(testId).click();
 
 export const fill =
     (key, text) =>

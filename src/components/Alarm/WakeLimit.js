@@ -14,7 +14,7 @@ const WakeLimit = ({ label, timeLabel, minute, suggested, onChange }) => {
             <Text variant="label" style={styles.label}>
                 {label}
             </Text>
-            <Group row gap="m" style={styles.controls}>
+            <Group row spread gap="m" style={isSet && styles.controls}>
                 {isSet && (
                     <TimeInput label={timeLabel} minute={minute} onChange={onChange} />
                 )}
@@ -30,8 +30,8 @@ const WakeLimit = ({ label, timeLabel, minute, suggested, onChange }) => {
 
 const styles = StyleSheet.create({
     // One width for both limits, so that they wrap together.
-    label: { flexGrow: 1, flexBasis: 96 },
-    controls: { marginLeft: "auto" }
+    label: { flexGrow: 100, flexBasis: 96 },
+    controls: { flexGrow: 1 }
 });
 
 export default WakeLimit;

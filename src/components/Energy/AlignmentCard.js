@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     link: {
         flexDirection: "row",
         alignItems: "center",
-        maxWidth: "45%",
+        maxWidth: "100%",
         marginVertical: -space.m
     }
 });

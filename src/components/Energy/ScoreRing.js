@@ -10,7 +10,7 @@ const STROKE = 6;
 /** A score from 0 to 100 inside a ring that it fills, or a dash for none. */
 const ScoreRing = ({ score, large }) => {
     const { t } = useTranslation();
-    const size = large ? 120 : 80;
+    const size = large ? 108 : 80;
     const r = (size - STROKE) / 2;
     const around = 2 * Math.PI * r;
     const d = `M${size / 2} ${STROKE / 2}a${r} ${r} 0 0 1 0 ${2 * r}a${r} ${r} 0 0 1 0 ${-2 * r}`;
@@ -42,7 +42,7 @@ const ScoreRing = ({ score, large }) => {
                     />
                 )}
             </Svg>
-            <Text variant={large ? "display" : "title"} maxFontSizeMultiplier={1.25}>
+            <Text variant={large ? "display" : "title"} maxFontSizeMultiplier={1.1}>
                 {score ?? "–"}
             </Text>
         </View>

@@ -9,7 +9,8 @@ import { settingsChanged } from "@/state/actions/settingsActions";
 import { selectSleepNeedMin } from "@/state/selectors/energySelectors";
 import { SLEEP_NEED_RANGE_MIN } from "@/utils/model/settings";
 
-const SleepNeed = () => {
+/** Pass `named` where no title above it says what it sets. */
+const SleepNeed = ({ named }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const dispatch = useDispatch();
@@ -18,12 +19,18 @@ const SleepNeed = () => {
 
     return (
         <Group gap="xs">
-            <Group row wrap spread>
-                <Text variant="label">{t("energy.bedtime.need")}</Text>
-                <Text variant="label" tone="accent">
+            {named ? (
+                <Group row wrap spread>
+                    <Text variant="label">{t("energy.bedtime.need")}</Text>
+                    <Text variant="label" tone="accent">
+                        {format.duration(needMin)}
+                    </Text>
+                </Group>
+            ) : (
+                <Text variant="title" tone="accent" center>
                     {format.duration(needMin)}
                 </Text>
-            </Group>
+            )}
             <Slider
                 label={t("energy.bedtime.need")}
                 value={needMin}

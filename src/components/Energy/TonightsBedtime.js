@@ -60,7 +60,7 @@ const TonightsBedtime = () => {
                 ) : (
                     <Text tone="muted">{t("energy.bedtime.unsetHint")}</Text>
                 )}
-                <SleepNeed />
+                <SleepNeed named />
                 <BedtimeReminder />
             </Sheet>
         </>

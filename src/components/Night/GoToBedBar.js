@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import TonightsBedtime from "@/components/Energy/TonightsBedtime";
 import BedtimeCheck from "@/components/Ringing/BedtimeCheck";
@@ -10,18 +10,23 @@ import { useGoToBed } from "@/hooks/useGoToBed";
 import MicrophoneQuestion from "./MicrophoneQuestion";
 import NapChoice from "./NapChoice";
 
+// Below this, large type would not leave both buttons on one line in every language.
+const ROOMY = 375;
+
 const GoToBedBar = () => {
     const { t } = useTranslation();
+    const { width, fontScale } = useWindowDimensions();
+    const roomy = width / fontScale >= ROOMY;
     const { step, problems, cancel, ...flow } = useGoToBed();
 
     return (
         <Group gap="xs">
             <TonightsBedtime />
-            <Group row wrap>
+            <Group row>
                 <Button
-                    large
+                    large={roomy}
                     variant="primary"
-                    icon="moon"
+                    icon={roomy && "moon"}
                     title={t("night.goToBed")}
                     onPress={flow.beginNight}
                     style={styles.bed}
@@ -48,8 +53,8 @@ const GoToBedBar = () => {
 };
 
 const styles = StyleSheet.create({
-    bed: { flexGrow: 6 },
-    nap: { flexGrow: 1, alignSelf: "stretch" }
+    bed: { flex: 1, minHeight: 56 },
+    nap: { minWidth: "24%", alignSelf: "stretch" }
 });
 
 export default GoToBedBar;

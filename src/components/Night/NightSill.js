@@ -33,7 +33,8 @@ const NightSill = ({ session }) => {
 };
 
 const styles = StyleSheet.create({
-    sill: { ...column, maxWidth: 440, padding: space.xl }
+    // Narrower than the screen, so that it has room to drift.
+    sill: { ...column, width: "86%", maxWidth: 392, paddingVertical: space.xl }
 });
 
 export default NightSill;

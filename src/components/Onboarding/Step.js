@@ -23,13 +23,12 @@ const Step = ({
 
     return (
         <Screen footer={footer}>
-            <Group row gap="m" style={styles.top}>
+            <Group row style={[styles.top, onBack && styles.withBack]}>
                 {onBack && (
                     <IconButton
                         icon="chevron-back"
                         label={t("common.actions.back")}
                         onPress={onBack}
-                        style={styles.back}
                     />
                 )}
                 <Group grow>
@@ -54,7 +53,7 @@ const Step = ({
 const styles = StyleSheet.create({
     top: { minHeight: 48 },
     // In line with the back button of other pages.
-    back: { marginHorizontal: -space.m }
+    withBack: { marginLeft: -space.m }
 });
 
 export default Step;

@@ -13,7 +13,7 @@ const Pitch = ({ feature, premium }) => {
 
     return (
         <Group>
-            {!short && <Emblem height={72} />}
+            {(premium || !short) && <Emblem height={72} />}
             {!premium && PREMIUM_FEATURES.includes(feature) && (
                 <Text variant="heading" tone="accent" center>
                     {t(`common.premium.features.${feature}.title`)}

@@ -16,7 +16,7 @@ const CityList = ({ cities, onChoose }) => {
     };
 
     return (
-        <Group>
+        <Group gap="xs">
             {cities.map((city) => (
                 <Row
                     key={`${city.name} ${city.lat}`}

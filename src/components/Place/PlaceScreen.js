@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import Card from "@/components/Shared/Card";
+import ListCard from "@/components/Shared/ListCard";
 import Row from "@/components/Shared/Row";
 import Screen from "@/components/Shared/Screen";
 import { useGoBack } from "@/hooks/useGoBack";
@@ -16,14 +16,14 @@ const PlaceScreen = () => {
     return (
         <Screen title={t("place.title")} back="/">
             {current && (
-                <Card>
+                <ListCard>
                     <Row
                         icon="location"
                         tone="accent"
                         title={current.name}
                         detail={current.source}
                     />
-                </Card>
+                </ListCard>
             )}
             <PlacePicker onDone={goBack} />
         </Screen>

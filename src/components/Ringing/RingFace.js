@@ -54,7 +54,7 @@ const RingFace = ({ occurrence }) => {
 
 const styles = StyleSheet.create({
     sky: { overflow: "hidden" },
-    content: { ...column, flex: 1, padding: space.xl },
+    content: { ...column, flex: 1, padding: space.xl, paddingTop: space.s },
     stop: {
         minHeight: 80,
         paddingHorizontal: space.xl,

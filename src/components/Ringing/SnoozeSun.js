@@ -2,28 +2,35 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useDispatch } from "react-redux";
 
+import Emblem from "@/components/Shared/Emblem";
 import Text from "@/components/Shared/Text";
 import Touchable from "@/components/Shared/Touchable";
 import { useFormat } from "@/hooks/useFormat";
 import { snoozeRing } from "@/state/actions/ringActions";
 import { colors, radius, space } from "@/theme";
 import { MAX_SNOOZES, canSnooze, isTest } from "@/utils/alarms/occurrence";
+import { clamp } from "@/utils/numbers";
 
 import SunGlow from "./SunGlow";
 
-const LARGEST = 240;
+// The smallest still holds the longest translation of its word.
+const SIZES = [184, 240];
 
 /** Snooze is the sun: the one thing that half-open eyes cannot miss. */
 const SnoozeSun = ({ occurrence }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const format = useFormat();
-    const size = Math.min(LARGEST, useWindowDimensions().height * 0.3);
+    const size = clamp(useWindowDimensions().height * 0.3, ...SIZES);
     const left = MAX_SNOOZES - occurrence.snoozeCount;
 
     return (
         <View style={styles.stage}>
-            {canSnooze(occurrence) && <SunGlow size={size * 2} />}
+            {canSnooze(occurrence) ? (
+                <SunGlow size={size * 2} />
+            ) : (
+                <Emblem height={size * 0.55} />
+            )}
             {canSnooze(occurrence) ? (
                 <Touchable
                     style={[styles.sun, { minWidth: size, minHeight: size }]}
@@ -55,11 +62,12 @@ const styles = StyleSheet.create({
         flexGrow: 2,
         alignItems: "center",
         justifyContent: "center",
+        gap: space.l,
         paddingVertical: space.l
     },
     sun: {
         maxWidth: "100%",
-        padding: space.l,
+        padding: space.s,
         borderRadius: radius.round,
         backgroundColor: colors.accent
     }

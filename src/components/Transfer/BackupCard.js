@@ -7,8 +7,8 @@ import Text from "@/components/Shared/Text";
 const BackupCard = ({ disabled, onBackUp, onRestore }) => {
     const { t } = useTranslation();
     return (
-        <Card icon="archive-outline" title={t("transfer.backup.title")}>
-            <Text>{t("transfer.backup.body")}</Text>
+        <Card icon="archive" title={t("transfer.backup.title")}>
+            <Text tone="muted">{t("transfer.backup.body")}</Text>
             <Text variant="caption">{t("transfer.backup.noAudio")}</Text>
             <Button
                 variant="primary"

@@ -14,8 +14,8 @@ const ExportCard = ({ disabled, onExport }) => {
     const count = useSelector((state) => selectNights(state).length);
 
     return (
-        <Card icon="grid-outline" title={t("transfer.export.title")}>
-            <Text>{t("transfer.export.body")}</Text>
+        <Card icon="grid" title={t("transfer.export.title")}>
+            <Text tone="muted">{t("transfer.export.body")}</Text>
             <HistoryGate>
                 {count ? (
                     <Button

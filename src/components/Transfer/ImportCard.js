@@ -20,8 +20,8 @@ const ImportCard = ({ disabled, onChoose }) => {
     };
 
     return (
-        <Card icon="download-outline" title={t("transfer.import.title")}>
-            <Text>{t("transfer.import.body")}</Text>
+        <Card icon="download" title={t("transfer.import.title")}>
+            <Text tone="muted">{t("transfer.import.body")}</Text>
             <FreeNightsNote />
             {!place && (
                 <Notice body={t("transfer.import.noPlace")} actions={[setPlace]} />
