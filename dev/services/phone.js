@@ -4,7 +4,7 @@ import { keepSaved, loadSaved } from "./saved";
 const isVisible = () => document.visibilityState === "visible";
 
 /** The fields of the phone that follow the browser until they are set. */
-export const readBrowser = () => {
+const readBrowser = () => {
     const format = new Intl.DateTimeFormat(navigator.language, { hour: "numeric" });
     const { timeZone, hour12 } = format.resolvedOptions();
     const week = new Intl.Locale(navigator.language).getWeekInfo?.();

@@ -5,3 +5,14 @@ export const chunk = (items, size) =>
     range(0, Math.ceil(items.length / size)).map((n) =>
         items.slice(n * size, (n + 1) * size)
     );
+
+/** A Map from each key to its items, in order. Hermes has no `Map.groupBy`. */
+export const groupBy = (items, keyOf) => {
+    const groups = new Map();
+    for (const item of items) {
+        const key = keyOf(item);
+        if (groups.has(key)) groups.get(key).push(item);
+        else groups.set(key, [item]);
+    }
+    return groups;
+};

@@ -3,7 +3,7 @@ import { Circle } from "react-native-svg";
 import { useSelector } from "react-redux";
 
 import Chart from "@/components/Charts/Chart";
-import XAxis from "@/components/Charts/XAxis";
+import TimeAxis from "@/components/Charts/TimeAxis";
 import { useFormat } from "@/hooks/useFormat";
 import { selectNow, selectZone } from "@/state/selectors/deviceSelectors";
 import { selectPlace } from "@/state/selectors/settingsSelectors";
@@ -22,7 +22,8 @@ const SunArc = ({ wakeAt, armed }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const now = useSelector(selectNow);
-    const path = sunPath(useSelector(selectPlace), now, wakeAt, useSelector(selectZone));
+    const zone = useSelector(selectZone);
+    const path = sunPath(useSelector(selectPlace), now, wakeAt, zone);
     const time = format.time(wakeAt);
 
     const draw = (plot) => {
@@ -32,13 +33,7 @@ const SunArc = ({ wakeAt, armed }) => {
         const sunIsUp = path.heightAt(now) > 0;
         return (
             <>
-                <XAxis
-                    plot={plot}
-                    ticks={path.ticks.map(({ at, minute }) => ({
-                        at: x(at),
-                        label: format.tick(minute)
-                    }))}
-                />
+                <TimeAxis plot={plot} scale={x} values={path.ticks} zone={zone} />
                 <SunCurve
                     plot={plot}
                     horizon={y(0)}

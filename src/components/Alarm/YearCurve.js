@@ -12,28 +12,26 @@ import Group from "@/components/Shared/Group";
 import { useFormat } from "@/hooks/useFormat";
 import { selectToday, selectZone } from "@/state/selectors/deviceSelectors";
 import { colors } from "@/theme";
-import { linearScale, range } from "@/utils/numbers";
+import { linearScale } from "@/utils/numbers";
 import { wakeDays, wakeExtremes } from "@/utils/sun/wakeOutlook";
+import { hoursAround } from "@/utils/ticks";
 import { dayToDate } from "@/utils/time/calendar";
 
 const YEAR_DAYS = 365;
 const MAX_RULES = 5;
-
-/** Whole hours, in minutes, that enclose both curves. */
-const hoursAround = (days) => {
-    const minutes = days.flatMap((day) => [day.wakeMin, day.sunriseMin ?? day.wakeMin]);
-    const [low, high] = [Math.min(...minutes), Math.max(...minutes) + 1];
-    const step = 60 * Math.ceil((high - low) / 60 / MAX_RULES);
-    return range(Math.floor(low / step), Math.ceil(high / step) + 1).map((n) => n * step);
-};
 
 const YearCurve = ({ settings }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const today = useSelector(selectToday);
     const days = wakeDays(settings, today, YEAR_DAYS, useSelector(selectZone));
-    const hours = hoursAround(days);
-    const months = days.filter(({ day }) => dayToDate(day).endsWith("-01"));
+    const hours = hoursAround(
+        days.flatMap(({ wakeMin, sunriseMin }) => [wakeMin, sunriseMin ?? wakeMin]),
+        MAX_RULES
+    );
+    const months = days
+        .map(({ day }) => day)
+        .filter((day) => dayToDate(day).endsWith("-01"));
     const { earliest, latest } = wakeExtremes(days);
     const span = {
         earliest: format.clock(earliest.wakeMin),
@@ -51,19 +49,12 @@ const YearCurve = ({ settings }) => {
                 .digits(1)(days);
         return (
             <>
-                <YAxis
-                    plot={plot}
-                    ticks={hours.map((hour) => ({
-                        at: y(hour),
-                        label: format.tick(hour)
-                    }))}
-                />
+                <YAxis plot={plot} scale={y} values={hours} word={format.tick} />
                 <XAxis
                     plot={plot}
-                    ticks={months.map(({ day }) => ({
-                        at: x(day),
-                        label: format.date(day, "month")
-                    }))}
+                    scale={x}
+                    values={months}
+                    word={(day) => format.date(day, "month")}
                 />
                 <Path
                     d={curveOf("sunriseMin")}

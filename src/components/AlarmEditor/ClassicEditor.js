@@ -3,6 +3,7 @@ import { useDispatch } from "react-redux";
 import * as v from "valibot";
 
 import Card from "@/components/Shared/Card";
+import DeleteButton from "@/components/Shared/DeleteButton";
 import Field from "@/components/Shared/Field";
 import { useDraft } from "@/hooks/useDraft";
 import { useFeature } from "@/hooks/useFeature";
@@ -11,7 +12,6 @@ import { deleteAlarm, saveAlarm } from "@/state/actions/alarmActions";
 import { Alarm, LABEL_MAX } from "@/utils/model/alarm";
 
 import DayPicker from "./DayPicker";
-import DeleteAlarm from "./DeleteAlarm";
 import EditorFrame from "./EditorFrame";
 import RingOptions from "./RingOptions";
 
@@ -77,7 +77,9 @@ const ClassicEditor = ({ alarm }) => {
                 snooze={field("snoozeMin")}
             />
             {alarm && (
-                <DeleteAlarm
+                <DeleteButton
+                    title={t("alarm.editor.delete")}
+                    question={t("alarm.editor.deleteQuestion")}
                     onDelete={() => finish(() => dispatch(deleteAlarm(alarm.id)))}
                 />
             )}

@@ -14,9 +14,10 @@ const collide = (labels) =>
             n && label.x - labels[n - 1].x < label.half + labels[n - 1].half + GAP
     );
 
-/** Labels `{ at, label }` ticks under the plot, thinning them out evenly until they fit. */
-const XAxis = ({ plot, ticks, grid }) => {
-    const all = ticks.map(({ at, label }) => {
+/** Words `values` under the plot, thinning them out evenly until they fit. */
+const XAxis = ({ plot, scale, values, word, grid }) => {
+    const all = values.map((value) => {
+        const [at, label] = [scale(value), word(value)];
         const half = labelWidth(label) / 2;
         return { at, label, half, x: clamp(at, half, plot.width - half) };
     });

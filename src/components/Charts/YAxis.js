@@ -4,16 +4,18 @@ import { colors } from "@/theme";
 
 import ChartLabel from "./ChartLabel";
 
-/** Rules a line across the plot at each `{ at, label }` tick, labelled in the left margin. */
-const YAxis = ({ plot, ticks }) => (
+/** Rules a line across the plot at each of the `values`, worded in the left margin. */
+const YAxis = ({ plot, scale, values, word }) => (
     <>
         <Path
-            d={ticks.map(({ at }) => `M${plot.left} ${at}H${plot.right}`).join("")}
+            d={values
+                .map((value) => `M${plot.left} ${scale(value)}H${plot.right}`)
+                .join("")}
             stroke={colors.line}
         />
-        {ticks.map(({ at, label }) => (
-            <ChartLabel key={at} anchor="end" x={plot.left - 6} y={at + 4}>
-                {label}
+        {values.map((value) => (
+            <ChartLabel key={value} anchor="end" x={plot.left - 6} y={scale(value) + 4}>
+                {word(value)}
             </ChartLabel>
         ))}
     </>

@@ -34,6 +34,7 @@ const AlignmentTrendCard = ({ sleepDays, today }) => {
                         {t("energy.trend.average", { score: format.number(average) })}
                     </Text>
                     <DayBars
+                        figures
                         describe={(values) => t("energy.trend.chart", { values })}
                         points={points}
                         today={today}

@@ -7,8 +7,8 @@ import Group from "@/components/Shared/Group";
 import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
 import { linearScale } from "@/utils/numbers";
+import { hoursAround } from "@/utils/ticks";
 import { clockDifference } from "@/utils/time/circular";
-import { hoursAround } from "@/utils/time/hoursAround";
 
 import MidpointLane from "./MidpointLane";
 
@@ -38,14 +38,7 @@ const JetLagChart = ({ work, free, shiftMin }) => {
         const place = (minute) => x(unwrap(minute));
         return (
             <>
-                <XAxis
-                    grid
-                    plot={plot}
-                    ticks={hours.map((hour) => ({
-                        at: x(hour),
-                        label: format.tick(hour)
-                    }))}
-                />
+                <XAxis grid plot={plot} scale={x} values={hours} word={format.tick} />
                 {lanes.map(({ midpoints, meanMin, color }, lane) => (
                     <MidpointLane
                         key={color}

@@ -10,7 +10,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
 import { LARK_BEFORE_MIN, OWL_AFTER_MIN, latenessOf } from "@/utils/energy/chronotype";
 import { linearScale } from "@/utils/numbers";
-import { hoursAround } from "@/utils/time/hoursAround";
+import { hoursAround } from "@/utils/ticks";
 
 import MidpointLane from "./MidpointLane";
 
@@ -64,13 +64,7 @@ const LarkOwlScale = ({ midpoints, chronotype }) => {
                     color={colors.sleep}
                     usualColor={colors.text}
                 />
-                <XAxis
-                    plot={plot}
-                    ticks={hours.map((hour) => ({
-                        at: x(hour),
-                        label: format.tick(hour)
-                    }))}
-                />
+                <XAxis plot={plot} scale={x} values={hours} word={format.tick} />
             </>
         );
     };

@@ -7,16 +7,11 @@ import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { selectSleepNeedMin } from "@/state/selectors/energySelectors";
 import { DEBT_DAYS, sleepDebt } from "@/utils/energy/sleepDebt";
+import { roundTicks } from "@/utils/ticks";
 
 import DayBars from "./DayBars";
 import SettingRow from "./SettingRow";
 import SleepNeed from "./SleepNeed";
-
-/** Zero, a middle and a top on whole hours, above all the values. */
-const rulesOver = (minutes) => {
-    const half = 60 * Math.ceil(Math.max(...minutes) / 120);
-    return [0, half, 2 * half];
-};
 
 const SleepDebtCard = ({ sleepDays, today }) => {
     const { t } = useTranslation();
@@ -53,14 +48,13 @@ const SleepDebtCard = ({ sleepDays, today }) => {
                         }))}
                         today={today}
                         dayCount={DEBT_DAYS}
-                        rules={rulesOver([
-                            needMin,
-                            ...debt.days.map(({ asleepMin }) => asleepMin)
-                        ])}
-                        goal={needMin}
-                        word={(minutes) =>
-                            minutes ? format.duration(minutes) : format.number(0)
-                        }
+                        rules={roundTicks(
+                            [0, needMin, ...debt.days.map(({ asleepMin }) => asleepMin)],
+                            60,
+                            2
+                        )}
+                        guide={needMin}
+                        word={format.duration}
                     />
                 </Group>
             ) : (

@@ -3,14 +3,15 @@ import { Rect } from "react-native-svg";
 
 import Chart from "@/components/Charts/Chart";
 import Legend from "@/components/Charts/Legend";
-import XAxis from "@/components/Charts/XAxis";
+import TimeAxis from "@/components/Charts/TimeAxis";
 import Group from "@/components/Shared/Group";
 import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
-import { hasPlace, sleepWindowOf, solarWindowOf } from "@/utils/energy/scores";
+import { sleepWindowOf, solarWindowOf } from "@/utils/energy/scores";
 import { linearScale } from "@/utils/numbers";
+import { hasPlace } from "@/utils/place/coordinates";
 import { timeTicks } from "@/utils/sleep/timeline";
-import { HOUR, toIso } from "@/utils/time/units";
+import { HOUR } from "@/utils/time/units";
 
 import SunDip from "./SunDip";
 
@@ -30,7 +31,6 @@ const SolarNightChart = ({ night }) => {
         start: Math.min(sleep.start - HOUR, solar.start - 3 * HOUR),
         end: Math.max(sleep.end, solar.end) + HOUR
     };
-    const ticks = timeTicks({ zone, start: toIso(span.start), end: toIso(span.end) });
 
     const times = ({ start, end }) => ({
         from: format.time(start, zone),
@@ -74,12 +74,11 @@ const SolarNightChart = ({ night }) => {
                     rx={BAR / 2}
                     fill={colors.sleep}
                 />
-                <XAxis
+                <TimeAxis
                     plot={plot}
-                    ticks={ticks.map(({ at, minute }) => ({
-                        at: x(at),
-                        label: format.tick(minute)
-                    }))}
+                    scale={x}
+                    values={timeTicks(span, zone)}
+                    zone={zone}
                 />
             </>
         );

@@ -9,7 +9,7 @@ import { NOON_MIN } from "@/utils/energy/yearInLight";
 import { clamp, linearScale } from "@/utils/numbers";
 import { DAY_MIN } from "@/utils/time/units";
 
-const HOURS = [-12, -6, 0, 6, 12];
+const RULES = [-12, -6, 0, 6, 12].map((hour) => hour * 60);
 // Far from the device's zone, a place's darkness runs off one edge and in at the other.
 const WRAPS = [-DAY_MIN, 0, DAY_MIN];
 
@@ -54,18 +54,12 @@ const YearPlot = ({ plot, months, bars, darkness }) => {
                     <Path d={dark} fill={colors.night} />
                 </>
             )}
-            <YAxis
-                plot={plot}
-                ticks={HOURS.map((hour) => ({
-                    at: y(hour * 60),
-                    label: format.tick(hour * 60)
-                }))}
-            />
+            <YAxis plot={plot} scale={y} values={RULES} word={format.tick} />
             <XAxis
                 plot={plot}
-                ticks={months
-                    .slice(0, -1)
-                    .map((day) => ({ at: x(day), label: format.date(day, "month") }))}
+                scale={x}
+                values={months.slice(0, -1)}
+                word={(day) => format.date(day, "month")}
             />
             <Path
                 d={bars.map(bar).join("")}

@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 import { Path } from "react-native-svg";
 
 import ChartLabel from "@/components/Charts/ChartLabel";
-import XAxis from "@/components/Charts/XAxis";
+import TimeAxis from "@/components/Charts/TimeAxis";
 import YAxis from "@/components/Charts/YAxis";
 import SoundMarks from "@/components/Sounds/SoundMarks";
 import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
+import { sleepWindowOf } from "@/utils/energy/scores";
 import { linearScale } from "@/utils/numbers";
 import { curvePieces, gapSpans, stageSpans, timeTicks } from "@/utils/sleep/timeline";
-import { toMs } from "@/utils/time/units";
 
 const LANES = ["awake", "rem", "light", "deep"];
 const LANE = 20;
@@ -19,14 +19,12 @@ const CURVE = 72;
 
 export const plotHeight = (staged) => CURVE + (staged ? 14 + LANES.length * LANE : 0);
 
-export const timeScale = (night, { left, right }) =>
-    linearScale([toMs(night.start), toMs(night.end)], [left, right]);
-
 /** The movement curve above the stage bar, on one time axis. */
 const TimelinePlot = ({ night, minutes, ...plot }) => {
     const { t } = useTranslation();
     const format = useFormat();
-    const x = timeScale(night, plot);
+    const span = sleepWindowOf(night);
+    const x = linearScale([span.start, span.end], [plot.left, plot.right]);
     const y = linearScale([0, 1], [plot.top + CURVE, plot.top]);
     const laneTop = (stage) => plot.bottom - (LANES.length - LANES.indexOf(stage)) * LANE;
     const boxes = (spans, top, bottom) =>
@@ -48,20 +46,13 @@ const TimelinePlot = ({ night, minutes, ...plot }) => {
                 d={boxes(gapSpans(night, minutes), plot.top, plot.bottom)}
                 fill={colors.gap}
             />
-            <YAxis
-                plot={plot}
-                ticks={[0, 0.5, 1].map((share) => ({
-                    at: y(share),
-                    label: format.percent(share)
-                }))}
-            />
-            <XAxis
+            <YAxis plot={plot} scale={y} values={[0, 0.5, 1]} word={format.percent} />
+            <TimeAxis
                 grid
                 plot={plot}
-                ticks={timeTicks(night).map(({ at, minute }) => ({
-                    at: x(at),
-                    label: format.tick(minute)
-                }))}
+                scale={x}
+                values={timeTicks(span, night.zone)}
+                zone={night.zone}
             />
             <Path d={pieces.map(shape).join("")} fill={colors.text} opacity={0.2} />
             <Path
@@ -77,7 +68,7 @@ const TimelinePlot = ({ night, minutes, ...plot }) => {
                         key={stage}
                         fill={colors.stages[stage]}
                         d={boxes(
-                            spans.filter((span) => span.stage === stage),
+                            spans.filter((each) => each.stage === stage),
                             laneTop(stage),
                             laneTop(stage) + LANE - 2
                         )}

@@ -50,7 +50,6 @@ const TrendCard = () => {
                 points={days.map(({ day, asleepMin }) => ({ day, value: asleepMin }))}
                 mean={meanDurationMin}
                 word={format.duration}
-                tickLabel={(minutes) => (minutes ? format.duration(minutes) : "0")}
                 color={colors.stages.light}
                 {...{ today, dayCount }}
             />

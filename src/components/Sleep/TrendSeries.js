@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import DayChart from "@/components/Charts/DayChart";
 import Group from "@/components/Shared/Group";
 import Text from "@/components/Shared/Text";
-
-import TrendChart from "./TrendChart";
+import { roundTicks } from "@/utils/ticks";
 
 /** An average above the chart of the nights that it comes from. */
-const TrendSeries = ({ name, word, ...chart }) => {
+const TrendSeries = ({ name, mean, word, tickLabel = word, ...chart }) => {
     const { t } = useTranslation();
-    if (chart.mean === null) return null;
+    if (mean === null) return null;
 
     const values = chart.points.map(({ value }) => value);
     const [low, high] = [Math.min(...values), Math.max(...values)].map(word);
@@ -18,10 +18,13 @@ const TrendSeries = ({ name, word, ...chart }) => {
             <Group row wrap spread accessible>
                 <Text tone="muted">{name}</Text>
                 <Text variant="heading" tone="accent">
-                    {word(chart.mean)}
+                    {word(mean)}
                 </Text>
             </Group>
-            <TrendChart
+            <DayChart
+                rules={roundTicks([chart.bars ? 0 : mean, ...values], 60)}
+                guide={mean}
+                word={tickLabel}
                 label={t("sleep.trend.chart", { low, high })}
                 height={92}
                 {...chart}

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { createTurns } from "@/utils/inTurn";
+import { groupBy } from "@/utils/lists";
 import { SoundLog } from "@/utils/model/clip";
 import { CLIP_FOLDER, describeClipFiles } from "@/utils/sound/clipFiles";
 import { withoutFiles } from "@/utils/sound/clipLog";
@@ -38,10 +39,8 @@ export const listClipFiles =
 export const removeClips =
     (clips) =>
     async (dispatch, getState, { files }) => {
-        const byNight = new Map(clips.map(({ sessionId }) => [sessionId, []]));
-        clips.forEach(({ sessionId, fileUri }) => byNight.get(sessionId).push(fileUri));
-
-        for (const [id, fileUris] of byNight) {
+        for (const [id, own] of groupBy(clips, ({ sessionId }) => sessionId)) {
+            const fileUris = own.map(({ fileUri }) => fileUri);
             await Promise.all(fileUris.map((fileUri) => files.remove(fileUri)));
             if (id)
                 await dispatch(

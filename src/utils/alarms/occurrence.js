@@ -1,4 +1,4 @@
-import { groupBy } from "@/utils/groupBy";
+import { groupBy } from "@/utils/lists";
 import { isClassic } from "@/utils/model/alarm";
 import { MINUTE } from "@/utils/time/units";
 

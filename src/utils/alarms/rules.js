@@ -1,3 +1,4 @@
+import { hasPlace } from "@/utils/place/coordinates";
 import { DAY, MINUTE } from "@/utils/time/units";
 import { instantAt, offsetAt } from "@/utils/time/zone";
 
@@ -38,8 +39,7 @@ export const rulesOf = ({ settings, alarms, zone }) => {
             manner: alarm,
             timeOn: (day) => timeAt(day, alarm.hour * 60 + alarm.minute)
         }));
-    const hasPlace = settings.lat !== null && settings.lon !== null;
-    if (!settings.sunriseEnabled || !hasPlace) return classics;
+    if (!settings.sunriseEnabled || !hasPlace(settings)) return classics;
 
     const sunrise = {
         source: "sunrise",

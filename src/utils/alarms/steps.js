@@ -1,4 +1,4 @@
-import { groupBy } from "@/utils/groupBy";
+import { groupBy } from "@/utils/lists";
 import { HOUR } from "@/utils/time/units";
 
 import { byTime, minuteOf, sharePart } from "./occurrence";

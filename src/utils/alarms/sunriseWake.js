@@ -1,30 +1,15 @@
-import { clamp, range } from "@/utils/numbers";
+import { clamp } from "@/utils/numbers";
+import { hasPlace } from "@/utils/place/coordinates";
 import { sunAltitude } from "@/utils/sun/sunAltitude";
 import { sunDay } from "@/utils/sun/sunDay";
-import { dateToDay } from "@/utils/time/calendar";
 import { DAY, MINUTE } from "@/utils/time/units";
-import { instantAt, offsetAt } from "@/utils/time/zone";
+import { clockMinuteOn, instantAt, offsetAt } from "@/utils/time/zone";
 
 const SEARCH_DAYS = 366;
 const LAST_RESORT_MIN = 7 * 60;
 const MOST_DEGREES_A_DAY = 0.41;
 
-// Far enough ahead that every zone is on its standing rules.
-const SAMPLE_WEEKS = range(0, 52).map(
-    (week) => (dateToDay("2037-01-03") + week * 7) * DAY
-);
-
-/** Whether the device has left the clocks under which the place was chosen. */
-export const isAway = ({ homeZone }, zone) =>
-    homeZone !== null &&
-    homeZone !== zone &&
-    SAMPLE_WEEKS.some((ms) => offsetAt(ms, homeZone) !== offsetAt(ms, zone));
-
 const toNearestMinute = (ms) => Math.round(ms / MINUTE) * MINUTE;
-
-/** Minutes after a date's midnight: below 0 or past 1440 on a neighbouring date. */
-export const clockMinuteOn = (day, ms, zone) =>
-    (ms + offsetAt(ms, zone) - day * DAY) / MINUTE;
 
 /** How far the search can step from a day with no sunrise, without passing a season of them. */
 const safeStride = (place, day) => {
@@ -86,7 +71,7 @@ const withinLimits = (at, { wakeEarliestMin, wakeLatestMin }, day, zone) => {
  */
 export const sunriseWake = (settings, day, zone) => {
     const { lat, lon, placeZone, homeZone, sunriseOffsetMin } = settings;
-    if (lat === null || lon === null) return null;
+    if (!hasPlace(settings)) return null;
 
     const home = homeZone ?? zone;
     const sunZone = placeZone ?? home;

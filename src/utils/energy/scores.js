@@ -8,8 +8,6 @@ const AWAKENING_POINTS = 4;
 const SNOOZE_POINTS = 20;
 const DEEP_WAKE_POINTS = 30;
 
-export const hasPlace = ({ lat, lon }) => lat !== null && lon !== null;
-
 export const sleepWindowOf = (night) => ({
     start: toMs(night.start),
     end: toMs(night.end)

@@ -1,18 +1,17 @@
 import moment from "moment";
 
 import { range } from "@/utils/numbers";
+import { hasPlace } from "@/utils/place/coordinates";
 import { recentSleepDays } from "@/utils/sleep/sleepDays";
 import { sunAltitude } from "@/utils/sun/sunAltitude";
 import { sunDay } from "@/utils/sun/sunDay";
-import { DAY, DAY_MIN, MINUTE } from "@/utils/time/units";
-import { offsetAt } from "@/utils/time/zone";
+import { DAY, DAY_MIN } from "@/utils/time/units";
+import { clockMinuteOn } from "@/utils/time/zone";
 
-import { hasPlace, sleepWindowOf } from "./scores";
+import { sleepWindowOf } from "./scores";
 
 // A column runs from noon to noon. Its times count minutes from its date's midnight.
 export const NOON_MIN = DAY_MIN / 2;
-
-const sinceMidnight = (ms, day, zone) => (ms + offsetAt(ms, zone) - day * DAY) / MINUTE;
 
 /** The first days of twelve months ending `yearsBack` years ago, and of the month after. */
 export const monthsOfYear = (today, yearsBack) => {
@@ -30,16 +29,16 @@ const darknessOn = (day, { place, zone }) => {
     const morning = sunDay(place, day, zone);
     const sunset = evening.sunset ?? evening.noon + polarHalfDay(place, evening.noon);
     const sunrise = morning.sunrise ?? morning.noon - polarHalfDay(place, morning.noon);
-    const from = sinceMidnight(sunset, day, zone);
-    const to = Math.max(from, sinceMidnight(sunrise, day, zone));
+    const from = clockMinuteOn(day, sunset, zone);
+    const to = Math.max(from, clockMinuteOn(day, sunrise, zone));
     return { day, from, to, polar: evening.sunset === null || morning.sunrise === null };
 };
 
 /** A sleep that runs through noon goes on in the next column. */
 const barsOf = (night, day) => {
     const { start, end } = sleepWindowOf(night);
-    const from = sinceMidnight(start, day, night.zone);
-    const to = sinceMidnight(end, day, night.zone);
+    const from = clockMinuteOn(day, start, night.zone);
+    const to = clockMinuteOn(day, end, night.zone);
     const bars = [];
     for (let step = -1; step <= 1; step++) {
         const bar = {

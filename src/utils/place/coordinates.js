@@ -6,3 +6,5 @@ export const roundPlace = ({ lat, lon }) => ({
     lat: roundDegrees(lat),
     lon: roundDegrees(lon)
 });
+
+export const hasPlace = ({ lat = null, lon = null }) => lat !== null && lon !== null;

@@ -1,7 +1,7 @@
 import { chunk } from "@/utils/lists";
 import { mean, range } from "@/utils/numbers";
 import { MINUTE, toMs } from "@/utils/time/units";
-import { localMinute, offsetAt } from "@/utils/time/zone";
+import { offsetAt } from "@/utils/time/zone";
 
 const CURVE_POINTS = 160;
 
@@ -57,9 +57,8 @@ export const curvePieces = (minutes) =>
         return [{ ...points[0], at: from }, ...points, { ...points.at(-1), at: to }];
     });
 
-/** Round clock times within a night, as `{ at, minute }`. */
-export const timeTicks = ({ zone, ...night }) => {
-    const [start, end] = [toMs(night.start), toMs(night.end)];
+/** The instants of round clock times within a span. */
+export const timeTicks = ({ start, end }, zone) => {
     const eighthMin = (end - start) / MINUTE / 8;
     const stepMin = [1, 5, 15, 30].find((min) => min >= eighthMin);
     const step = (stepMin ?? 60 * Math.ceil(eighthMin / 60)) * MINUTE;
@@ -67,7 +66,5 @@ export const timeTicks = ({ zone, ...night }) => {
     return range(
         Math.ceil((start + offset) / step),
         Math.floor((end + offset) / step) + 1
-    )
-        .map((n) => n * step - offset)
-        .map((at) => ({ at, minute: localMinute(at, zone) }));
+    ).map((n) => n * step - offset);
 };

@@ -12,10 +12,8 @@ const TICK_MINUTES = [0, 6 * 60, 12 * 60, 18 * 60];
 
 const ticksBetween = (from, to, zone) =>
     range(localDay(from, zone), localDay(to, zone) + 1)
-        .flatMap((day) =>
-            TICK_MINUTES.map((minute) => ({ at: instantAt(day, minute, zone), minute }))
-        )
-        .filter(({ at }) => at >= from && at <= to);
+        .flatMap((day) => TICK_MINUTES.map((minute) => instantAt(day, minute, zone)))
+        .filter((at) => at >= from && at <= to);
 
 /**
  * The sun's path over a little more than a day: from now if the wake time is that near,

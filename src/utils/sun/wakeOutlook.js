@@ -1,7 +1,7 @@
-import { clockMinuteOn, sunriseWake } from "@/utils/alarms/sunriseWake";
+import { sunriseWake } from "@/utils/alarms/sunriseWake";
 import { range } from "@/utils/numbers";
 import { dateToDay, dayToDate, weekdayOf } from "@/utils/time/calendar";
-import { localDay } from "@/utils/time/zone";
+import { clockMinuteOn, localDay } from "@/utils/time/zone";
 
 import { sunDay } from "./sunDay";
 

@@ -39,6 +39,10 @@ export const localDay = (ms, zone) => Math.floor((ms + offsetAt(ms, zone)) / DAY
 export const localMinute = (ms, zone) =>
     Math.floor(((((ms + offsetAt(ms, zone)) % DAY) + DAY) % DAY) / MINUTE);
 
+/** Minutes after a date's midnight: below 0 or past 1440 on a neighbouring date. */
+export const clockMinuteOn = (day, ms, zone) =>
+    (ms + offsetAt(ms, zone) - day * DAY) / MINUTE;
+
 /**
  * Every instant at which the zone's clocks show a minute of a day: two when they go back
  * over it. A time that they skip moves forward by the gap.

@@ -5,7 +5,7 @@ import { sum } from "@/utils/numbers";
 import { Refusal } from "./refusal";
 import { inSlices } from "./slices";
 
-export const FILE_MAX_MB = 100;
+const FILE_MAX_MB = 100;
 
 // Deflate packs up to a thousand to one, so a slice of a zip is kept smaller.
 const SLICE_BYTES = 64 * 1024;

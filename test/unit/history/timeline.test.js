@@ -1,3 +1,4 @@
+import { sleepWindowOf } from "@/utils/energy/scores";
 import {
     curvePieces,
     gapSpans,
@@ -6,6 +7,7 @@ import {
     timeTicks
 } from "@/utils/sleep/timeline";
 import { MINUTE, toIso } from "@/utils/time/units";
+import { localMinute } from "@/utils/time/zone";
 
 import { IN_OSLO, sleepOn } from "../../support/sleeps";
 
@@ -44,6 +46,11 @@ test("neither the stage bar nor the curve bridges a gap or leaves the night", ()
 });
 
 test("the time axis shows the hour that comes twice", () => {
-    const ticks = timeTicks(sleepOn("2027-10-31", "00:30-04:10", IN_OSLO));
-    expect(ticks.map(({ minute }) => minute / 60)).toEqual([1, 2, 2, 3, 4]);
+    const ticks = timeTicks(
+        sleepWindowOf(sleepOn("2027-10-31", "00:30-04:10", IN_OSLO)),
+        IN_OSLO.zone
+    );
+    expect(ticks.map((at) => localMinute(at, IN_OSLO.zone) / 60)).toEqual([
+        1, 2, 2, 3, 4
+    ]);
 });

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Button from "@/components/Shared/Button";
-import Confirm from "@/components/Shared/Confirm";
+import Button from "./Button";
+import Confirm from "./Confirm";
 
-const DeleteAlarm = ({ onDelete }) => {
+const DeleteButton = ({ title, question, body, onDelete }) => {
     const { t } = useTranslation();
     const [asking, setAsking] = useState(false);
 
@@ -18,13 +18,14 @@ const DeleteAlarm = ({ onDelete }) => {
             <Button
                 variant="danger"
                 icon="trash-outline"
-                title={t("alarm.editor.delete")}
+                title={title}
                 onPress={() => setAsking(true)}
             />
             <Confirm
                 destructive
                 visible={asking}
-                title={t("alarm.editor.deleteQuestion")}
+                title={question}
+                body={body}
                 confirmTitle={t("common.actions.delete")}
                 onConfirm={confirm}
                 onCancel={() => setAsking(false)}
@@ -33,4 +34,4 @@ const DeleteAlarm = ({ onDelete }) => {
     );
 };
 
-export default DeleteAlarm;
+export default DeleteButton;
