@@ -1,5 +1,6 @@
 import { useSelector } from "react-redux";
 
+import Pinned from "@/components/Shared/Pinned";
 import Boundary from "@/components/Shell/Boundary";
 import { selectActiveRing } from "@/state/selectors/alarmSelectors";
 
@@ -12,7 +13,9 @@ const RingingScreen = () => {
     if (!occurrence) return null;
     return (
         <Boundary fallback={PlainRing}>
-            <RingFace occurrence={occurrence} />
+            <Pinned>
+                <RingFace occurrence={occurrence} />
+            </Pinned>
         </Boundary>
     );
 };
