@@ -107,3 +107,21 @@ test("the bedtime check names a problem, and clears once it is fixed", async ({
     await page.getByRole("button", { name: "Continue", exact: true }).click();
     await expect(page).toHaveURL("/night");
 });
+
+test("a double tap on Stop does not press Go to bed beneath it", async ({
+    app,
+    page
+}) => {
+    await app.open(MORNING);
+    const goToBed = page.getByRole("button", { name: "Go to bed" });
+    const beneath = await goToBed.boundingBox();
+    await app.advance(2 * MINUTE);
+    const stop = await ringOn(page).stop.boundingBox();
+    const y = Math.max(stop.y, beneath.y) + 8;
+    expect(y).toBeLessThan(beneath.y + beneath.height);
+
+    await page.mouse.dblclick(beneath.x + beneath.width / 2, y, { delay: 30 });
+    await expect(ringOn(page).screen).toBeHidden();
+    await goToBed.click({ trial: true });
+    expect(await app.state("session")).toBeNull();
+});

@@ -1,11 +1,13 @@
 import { Pressable, StyleSheet } from "react-native";
 
+import { useTap } from "@/hooks/useTap";
 import { TARGET } from "@/theme";
 
-const Touchable = ({ role = "button", disabled, style, ...rest }) => (
+const Touchable = ({ role = "button", disabled, style, onPress, ...rest }) => (
     <Pressable
         role={role}
         disabled={disabled}
+        onPress={useTap(onPress)}
         style={({ pressed }) => [
             styles.target,
             style,
