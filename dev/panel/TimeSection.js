@@ -17,8 +17,10 @@ const TimeSection = ({ controls }) => {
     const { clock, phone } = controls;
     const speed = useSyncExternalStore(clock.subscribe, clock.speed);
 
-    const setTime = (form) => {
-        const [date, hour, minute] = form.get("time").split(/[T:]/);
+    // Not a form action, after which React would put the field back to its first value.
+    const setTime = (event) => {
+        event.preventDefault();
+        const [date, hour, minute] = event.target.elements.time.value.split(/[T:]/);
         const { zone } = phone.get();
         controls.setTime(instantAt(dateToDay(date), hour * 60 + Number(minute), zone));
     };
@@ -42,7 +44,7 @@ const TimeSection = ({ controls }) => {
                     </div>
                 )
             )}
-            <form className="dev-row" action={setTime}>
+            <form className="dev-row" onSubmit={setTime}>
                 <input
                     required
                     name="time"

@@ -12,7 +12,7 @@ const withIds = (alarms) => alarms.map((alarm, n) => ({ id: `alarm-${n}`, ...ala
 
 const Input = v.object({
     now: instant,
-    platform: v.picklist(Object.keys(CAP)),
+    platform: v.optional(v.picklist(Object.keys(CAP)), "ios"),
     zone: Setup.entries.zone,
     settings: v.optional(Setup.entries.settings, {}),
     alarms: v.pipe(

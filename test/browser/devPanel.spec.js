@@ -10,6 +10,10 @@ test("the panel sets the time, zone, permissions and plan, and a reload keeps th
     const panel = panelOf(page);
     await panel.getByRole("button", { name: "Dev" }).click();
 
+    await panel.getByLabel("Date and time").fill("2027-06-21T20:50");
+    await panel.getByRole("button", { name: "Set", exact: true }).click();
+    await panel.getByRole("button", { name: "Run 10 min" }).click();
+    await expect(panel.getByLabel("Date and time")).toHaveValue("2027-06-21T20:50");
     await panel.getByRole("button", { name: "Run 1 h" }).click();
     await expect(panel).toContainText("2027-06-21 22:00:00");
     await panel.getByLabel("Zone").selectOption("America/New_York");
