@@ -2,7 +2,6 @@ import { Roboto_400Regular } from "@expo-google-fonts/roboto/400Regular";
 import { Roboto_500Medium } from "@expo-google-fonts/roboto/500Medium";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
-import { ExpoRoot } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
@@ -13,6 +12,7 @@ import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-c
 import LaunchFailure from "@/components/Shell/LaunchFailure";
 import Layers from "@/components/Shell/Layers";
 import Providers from "@/components/Shell/Providers";
+import Routes from "@/components/Shell/Routes";
 import { useLaunch } from "@/hooks/useLaunch";
 import { openApp } from "@/runtime/openApp";
 import { colors, fonts } from "@/theme";
@@ -54,7 +54,7 @@ const Root = ({ services, onOpen }) => {
                 {ready && app && (
                     <Providers app={app}>
                         <Layers>
-                            <ExpoRoot context={ROUTES} />
+                            <Routes context={ROUTES} />
                         </Layers>
                     </Providers>
                 )}

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from "react-redux";
 import * as v from "valibot";
 
 import PolarQuestion from "@/components/Alarm/PolarQuestion";
+import Later from "@/components/Shared/Later";
 import { useDraft } from "@/hooks/useDraft";
 import { useSunriseSwitch } from "@/hooks/useSunriseSwitch";
 import { settingsChanged } from "@/state/actions/settingsActions";
@@ -45,12 +46,14 @@ const SunriseEditor = () => {
             question={question}
         >
             <SunriseTiming draft={draft} onChange={change} />
-            <DayPicker {...field("sunriseRepeatDays")} />
-            <RingOptions
-                sound={field("sunriseSoundId")}
-                gradual={field("sunriseGradual")}
-                snooze={field("sunriseSnoozeMin")}
-            />
+            <Later>
+                <DayPicker {...field("sunriseRepeatDays")} />
+                <RingOptions
+                    sound={field("sunriseSoundId")}
+                    gradual={field("sunriseGradual")}
+                    snooze={field("sunriseSnoozeMin")}
+                />
+            </Later>
             <PolarQuestion {...sunrise.question} />
         </EditorFrame>
     );

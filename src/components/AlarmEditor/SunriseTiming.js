@@ -7,6 +7,7 @@ import OffsetSlider from "@/components/Alarm/OffsetSlider";
 import WakeLimits from "@/components/Alarm/WakeLimits";
 import YearCurve from "@/components/Alarm/YearCurve";
 import Card from "@/components/Shared/Card";
+import Later from "@/components/Shared/Later";
 import Text from "@/components/Shared/Text";
 import Time from "@/components/Shared/Time";
 import { useFormat } from "@/hooks/useFormat";
@@ -47,10 +48,12 @@ const SunriseTiming = ({ draft, onChange }) => {
                     onChange={(sunriseOffsetMin) => onChange({ sunriseOffsetMin })}
                 />
             </Card>
-            <Card title={t("alarm.year.title")}>
-                <YearCurve settings={drawn} />
-                <WakeLimits value={draft} onChange={onChange} />
-            </Card>
+            <Later>
+                <Card title={t("alarm.year.title")}>
+                    <YearCurve settings={drawn} />
+                    <WakeLimits value={draft} onChange={onChange} />
+                </Card>
+            </Later>
         </>
     );
 };

@@ -8,6 +8,9 @@ import Screen from "@/components/Shared/Screen";
 import NightSounds from "@/components/Sounds/NightSounds";
 import { useNightDate } from "@/hooks/useNightDate";
 import { useRouteNight } from "@/hooks/useRouteNight";
+import { useStored } from "@/hooks/useStored";
+import { epochsKey } from "@/state/storage/keys";
+import { PackedEpochs } from "@/utils/sleep/epochCodec";
 
 import ClosedNight from "./ClosedNight";
 import DeleteNight from "./DeleteNight";
@@ -20,7 +23,10 @@ import TimelineCard from "./TimelineCard";
 const NightDetailScreen = () => {
     const { t } = useTranslation();
     const dateOf = useNightDate();
-    const { night, visible } = useRouteNight();
+    const { id, night, visible } = useRouteNight();
+    const epochs = useStored(epochsKey(id), PackedEpochs, night);
+    // What lies below the timeline would jump when it arrives.
+    const waiting = epochs.status === "loading";
 
     if (!visible) return <ClosedNight night={night} />;
 
@@ -43,11 +49,13 @@ const NightDetailScreen = () => {
             <Remarks night={night} />
             {night.origin === "tracked" && (
                 <PremiumGate feature="history">
-                    <TimelineCard night={night} />
-                    <Later>{stageMinutes && <StagesCard minutes={stageMinutes} />}</Later>
+                    <TimelineCard night={night} epochs={epochs} />
+                    <Later waiting={waiting}>
+                        {stageMinutes && <StagesCard minutes={stageMinutes} />}
+                    </Later>
                 </PremiumGate>
             )}
-            <Later>
+            <Later waiting={waiting}>
                 <NightSounds night={night} />
                 <NotesCard night={night} onEdit={edit} />
                 <DeleteNight id={night.id} />

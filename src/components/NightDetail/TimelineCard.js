@@ -9,12 +9,10 @@ import Card from "@/components/Shared/Card";
 import Notice from "@/components/Shared/Notice";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
-import { useStored } from "@/hooks/useStored";
-import { epochsKey } from "@/state/storage/keys";
 import { colors } from "@/theme";
 import { SOUND_TYPES, STAGES } from "@/utils/model/night";
 import { linearScale } from "@/utils/numbers";
-import { PackedEpochs, unpackEpochs } from "@/utils/sleep/epochCodec";
+import { unpackEpochs } from "@/utils/sleep/epochCodec";
 import { gapSpans, sensedMinutes } from "@/utils/sleep/timeline";
 import { toMs } from "@/utils/time/units";
 
@@ -35,11 +33,10 @@ const marginFor = (t, night) => {
     };
 };
 
-const TimelineCard = ({ night }) => {
+const TimelineCard = ({ night, epochs: { status, value: packed } }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const [share, setShare] = useState(null);
-    const { status, value: packed } = useStored(epochsKey(night.id), PackedEpochs, night);
     const minutes = useMemo(
         () => (packed ? sensedMinutes(night, unpackEpochs(packed, night.id)) : []),
         [night, packed]

@@ -6,6 +6,7 @@ import { Path } from "react-native-svg";
 import ChartLabel from "@/components/Charts/ChartLabel";
 import TimeAxis from "@/components/Charts/TimeAxis";
 import YAxis from "@/components/Charts/YAxis";
+import Later from "@/components/Shared/Later";
 import SoundMarks from "@/components/Sounds/SoundMarks";
 import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
@@ -36,7 +37,9 @@ const TimelinePlot = ({ night, minutes, ...plot }) => {
         ({ at }) => x(at),
         y(0),
         ({ motion }) => y(motion)
-    ).curve(curveMonotoneX);
+    )
+        .curve(curveMonotoneX)
+        .digits(1);
     const pieces = curvePieces(minutes);
     const spans = stageSpans(minutes);
 
@@ -56,12 +59,12 @@ const TimelinePlot = ({ night, minutes, ...plot }) => {
             />
             <Path d={pieces.map(shape).join("")} fill={colors.text} opacity={0.2} />
             <Path
-                d={pieces.map(shape.lineY1()).join("")}
+                d={pieces.map(shape.lineY1().digits(1)).join("")}
                 stroke={colors.text}
                 strokeWidth={1.2}
                 fill="none"
             />
-            {night.sounds && <SoundMarks night={night} x={x} y={0} />}
+            <Later>{night.sounds && <SoundMarks night={night} x={x} y={0} />}</Later>
             {spans.length > 0 &&
                 LANES.flatMap((stage) => [
                     <Path

@@ -1,6 +1,7 @@
 import { useDeferredValue } from "react";
 
 /** Draws what lies below the fold after the first paint, so that a screen opens at once. */
-const Later = ({ children }) => (useDeferredValue(true, false) ? children : null);
+const Later = ({ waiting, children }) =>
+    useDeferredValue(!waiting, false) ? children : null;
 
 export default Later;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Icon from "@/components/Shared/Icon";
 import Text from "@/components/Shared/Text";
 import Touchable from "@/components/Shared/Touchable";
+import { useWarmUp } from "@/hooks/useWarmUp";
 import { column, space } from "@/theme";
 
 const TABS = [
@@ -15,6 +16,10 @@ const TABS = [
 
 const TabBar = ({ state, navigation, insets }) => {
     const { t } = useTranslation();
+    useWarmUp(TABS, ({ route }) => {
+        if (state.routes[state.index].name !== route) navigation.preload(route);
+    });
+
     return (
         <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
             {TABS.map(({ route, name, icon }) => {

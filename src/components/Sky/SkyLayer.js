@@ -1,4 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { memo } from "react";
 import { Animated, StyleSheet } from "react-native";
 
 import { useFadeIn } from "@/hooks/useFadeIn";
@@ -19,4 +20,4 @@ const SkyLayer = ({ colors, fades }) => {
     );
 };
 
-export default SkyLayer;
+export default memo(SkyLayer);

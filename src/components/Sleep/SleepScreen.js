@@ -71,7 +71,7 @@ const SleepScreen = () => {
                 renderItem: ({ item }) => <NightRow night={item} withStages={allowed} />,
                 initialNumToRender: 3,
                 maxToRenderPerBatch: 3,
-                windowSize: 7,
+                windowSize: 5,
                 ListHeaderComponent: any && allowed ? trends : null,
                 ListEmptyComponent: ready ? empty : null,
                 ListFooterComponent: rest

@@ -1,7 +1,7 @@
 import moment from "moment-timezone/moment-timezone";
 
 import zones from "../../../assets/zones.json";
-import { DAY, MINUTE } from "./units";
+import { DAY, MINUTE, toIso } from "./units";
 
 moment.tz.load(zones);
 
@@ -24,7 +24,7 @@ const ruleOf = (zone) => {
 export const isZone = (zone) => typeof zone === "string" && ruleOf(zone) !== null;
 
 export const fixedZone = (offsetMin) =>
-    moment.utc(0).utcOffset(offsetMin).format("[UTC]Z");
+    `UTC${offsetMin < 0 ? "-" : "+"}${toIso(Math.abs(offsetMin) * MINUTE).slice(11, 16)}`;
 
 /** Milliseconds that the zone's clocks are ahead of UTC at an instant. */
 export const offsetAt = (ms, zone) => {
