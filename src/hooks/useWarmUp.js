@@ -1,26 +1,27 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useSelector } from "react-redux";
 
 import { selectHistoryStatus } from "@/state/selectors/nightSelectors";
 import { yieldToScreen } from "@/state/yieldToScreen";
 
 /** Once the launch is over, prepares each item in its own task, ahead of the first visit. */
-export const useWarmUp = (items, prepare) => {
-    const launched = useSelector(selectHistoryStatus) === "ready";
-    const prepareNow = useEffectEvent(prepare);
+export const useWarmUp = (items, prepare, paused = false) => {
+    const idle = useSelector(selectHistoryStatus) === "ready" && !paused;
+    const [left] = useState(() => [...items]);
+    const prepareNext = useEffectEvent(() => prepare(left.shift()));
 
     useEffect(() => {
-        let wanted = launched;
+        let wanted = idle;
         const warmUp = async () => {
-            for (const item of items) {
+            while (wanted && left.length) {
                 await yieldToScreen();
-                if (wanted) prepareNow(item);
+                if (wanted) prepareNext();
             }
         };
         // A screen that will not load says so when it is opened.
-        if (launched) warmUp().catch(() => {});
+        warmUp().catch(() => {});
         return () => {
             wanted = false;
         };
-    }, [items, launched]);
+    }, [idle, left]);
 };

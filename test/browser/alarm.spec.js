@@ -1,11 +1,11 @@
 import { expect, test } from "../support/browser";
 import { LONDON } from "../support/seed";
+import { tap } from "../support/taps";
 
 const MIDSUMMER = "2027-06-21T10:00:00Z";
 const WEEKDAYS = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday"];
 const SUNRISE_ON = { ...LONDON, sunriseEnabled: true };
 
-const press = (page, name) => page.getByRole("button", { name }).click();
 const sunriseSwitch = (page) => page.getByRole("switch", { name: "Sunrise alarm" });
 
 const rings = async (app) =>
@@ -17,21 +17,21 @@ const expectFirstRing = (app, utc) =>
     expect.poll(async () => (await rings(app))[0]).toBe(utc);
 
 const typePlace = async (page, lat, lon) => {
-    await press(page, "Choose your place");
+    await tap(page, "Choose your place");
     await page.getByRole("radio", { name: "Coordinates" }).click();
     await page.getByLabel("Latitude").fill(lat);
     await page.getByLabel("Longitude").fill(lon);
-    await press(page, "Use these coordinates");
+    await tap(page, "Use these coordinates");
 };
 
 test("acceptance 1: Sunrise alarm with offset", async ({ app, page }) => {
     await app.open({ now: MIDSUMMER, zone: "Europe/London" });
     await typePlace(page, "51.51", "−0.13");
     await sunriseSwitch(page).click();
-    await press(page, "Edit sunrise alarm");
-    for (let step = 0; step < 3; step++) await press(page, "Decrease");
+    await tap(page, "Edit sunrise alarm");
+    for (let step = 0; step < 3; step++) await tap(page, "Decrease");
     await expect(page.getByTestId("draft-wake-time")).toHaveText("04:28");
-    await press(page, "Save");
+    await tap(page, "Save");
 
     await expect(page.getByTestId("sunrise-today")).toContainText("04:43");
     await expect(page.getByTestId("wake-time")).toHaveText("04:28");
@@ -42,10 +42,10 @@ test("acceptance 1: Sunrise alarm with offset", async ({ app, page }) => {
 test("acceptance 3: Repeating classic alarm", async ({ app, page }) => {
     await app.open({ premium: true });
     await expect(page.getByText("No classic alarms yet")).toBeVisible();
-    await press(page, "Add alarm");
+    await tap(page, "Add alarm");
     await page.getByLabel("Time", { exact: true }).fill("07:00");
     for (const name of WEEKDAYS) await page.getByRole("checkbox", { name }).click();
-    await press(page, "Save");
+    await tap(page, "Save");
 
     await expect(page.getByTestId("classic-alarm")).toContainText("07:00Mon–Fri");
     await expect
@@ -55,7 +55,7 @@ test("acceptance 3: Repeating classic alarm", async ({ app, page }) => {
 
 test("acceptance 4: Free alarm limit", async ({ app, page }) => {
     await app.open({ alarms: [{ hour: 7 }] });
-    await press(page, "Add alarm");
+    await tap(page, "Add alarm");
     await expect(page.getByRole("heading", { name: "Eastsill Premium" })).toBeVisible();
 });
 
@@ -66,7 +66,7 @@ test("acceptance 12: Polar day", async ({ app, page }) => {
     await expect(page.getByTestId("wake-time")).toHaveText(/^01:\d\d$/);
 
     await sunriseSwitch(page).click();
-    await press(page, "Follow the sun anyway");
+    await tap(page, "Follow the sun anyway");
     await expect(sunriseSwitch(page)).toBeChecked();
     await expect.poll(async () => (await rings(app))[0] ?? "").toMatch(/^2027-06-21T23:/);
 });
@@ -77,10 +77,10 @@ test("an early summer offers limits, which then hold the wake time", async ({
 }) => {
     await app.open({ now: MIDSUMMER, settings: SUNRISE_ON });
     await expect(page.getByText(/as early as 04:43/)).toBeVisible();
-    await press(page, "Set limits");
+    await tap(page, "Set limits");
     await page.getByLabel("Earliest wake time").fill("06:15");
     await expect(page.getByRole("img", { name: /from 06:15 .* to 08:00/ })).toBeVisible();
-    await press(page, "Use these limits");
+    await tap(page, "Use these limits");
 
     await expect(page.getByTestId("wake-time")).toHaveText("06:15");
     await expect(page.getByText(/as early as/)).toBeHidden();
@@ -92,17 +92,17 @@ test("a skip and a pause move the next ring, and both can be undone", async ({
     page
 }) => {
     await app.open({ speed: 0, alarms: [{ hour: 7, repeatDays: [1, 2, 3, 4, 5] }] });
-    await press(page, "Skip next");
+    await tap(page, "Skip next");
     await expect(page.getByText("Skipping Tue 12 Jan")).toBeVisible();
     await expectFirstRing(app, "2027-01-13T07:00");
-    await press(page, "Undo skip");
+    await tap(page, "Undo skip");
     await expect(page.getByText("Rings in 9 h")).toBeVisible();
 
-    await press(page, "Pause repeating alarms");
+    await tap(page, "Pause repeating alarms");
     await page.getByLabel("Ring again on").fill("2027-01-20");
-    await press(page, "Pause until Wed 20 Jan");
+    await tap(page, "Pause until Wed 20 Jan");
     await expectFirstRing(app, "2027-01-20T07:00");
-    await press(page, "Resume now");
+    await tap(page, "Resume now");
     await expectFirstRing(app, "2027-01-12T07:00");
 });
 
@@ -110,7 +110,7 @@ test("a traveller keeps home time until they pick a city", async ({ app, page })
     await app.open({ settings: SUNRISE_ON, zone: "America/New_York" });
     await expect(page.getByTestId("wake-time")).toHaveText("08:02");
     await expect(page.getByText(/Keeping your home clock time/)).toBeVisible();
-    await press(page, "New York City");
+    await tap(page, "New York City");
     await expect(page.getByTestId("wake-time")).toHaveText("07:19");
     await expect(page.getByText("Your time zone has changed")).toBeHidden();
 });
@@ -120,10 +120,10 @@ test("with location refused, a far city is found by its local name", async ({
     page
 }) => {
     await app.open({ path: "/place", permissions: { location: "refusing" } });
-    await press(page, "Use my location");
+    await tap(page, "Use my location");
     await expect(page.getByText(/Location is not allowed/)).toBeVisible();
     await page.getByLabel("Search for a city").fill("münchen");
-    await press(page, "Munich");
+    await tap(page, "Munich");
     await expect(page.getByTestId("sunrise-today")).toContainText(
         "08:0207:02 on your clock"
     );
@@ -132,7 +132,7 @@ test("with location refused, a far city is found by its local name", async ({
 
 test("the device's position is rounded and named", async ({ app, page }) => {
     await app.open({ path: "/place" });
-    await press(page, "Use my location");
+    await tap(page, "Use my location");
     await expect(page.getByTestId("sunrise-card")).toContainText("Near London");
     expect(await app.state("settings")).toMatchObject({ lat: 51.51, lon: -0.13 });
 });

@@ -1,10 +1,9 @@
 import { expect, test } from "../support/browser";
-
-const press = (page, name) => page.getByRole("button", { name }).click();
+import { tap } from "../support/taps";
 
 const pickTrack = async (page, file) => {
     const chooser = page.waitForEvent("filechooser");
-    await press(page, "Choose my track");
+    await tap(page, "Choose my track");
     await (await chooser).setFiles(file);
 };
 
@@ -17,12 +16,12 @@ test("a free user's first alarm is saved whole, and a link to a second meets the
     await page.getByLabel("Label").fill(" <b>Gym</b> {{days}} ");
     await page.getByRole("radio", { name: "5 min" }).click();
     await page.getByRole("switch", { name: "Gradual volume" }).click();
-    await press(page, "Sound");
+    await tap(page, "Sound");
     await page.getByRole("radio", { name: "Marimba" }).click();
     await expect.poll(app.playing).toMatchObject({ source: { tone: "marimba" } });
-    await press(page, "Close");
+    await tap(page, "Close");
     await expect.poll(app.playing).toBeNull();
-    await press(page, "Save");
+    await tap(page, "Save");
 
     await expect(page.getByTestId("classic-alarm")).toContainText(
         "<b>Gym</b> {{days}} · Once"
@@ -37,13 +36,13 @@ test("a free user's first alarm is saved whole, and a link to a second meets the
 
 test("unsaved edits are dropped only after a question", async ({ app, page }) => {
     await app.open({ alarms: [{ label: "Work" }] });
-    await press(page, "Edit alarm");
+    await tap(page, "Edit alarm");
     await page.getByLabel("Label").fill("Train");
-    await press(page, "Back");
-    await press(page, "Keep editing");
+    await tap(page, "Back");
+    await tap(page, "Keep editing");
     await expect(page.getByLabel("Label")).toHaveValue("Train");
-    await press(page, "Back");
-    await press(page, "Discard");
+    await tap(page, "Back");
+    await tap(page, "Discard");
     await expect(page.getByText("Work · Once")).toBeVisible();
 });
 
@@ -52,8 +51,8 @@ test("an own track is checked, kept with its alarm and removed with it", async (
     page
 }) => {
     await app.open({ premium: true, alarms: [{ soundId: "bugle" }] });
-    await press(page, "Edit alarm");
-    await press(page, "Sound");
+    await tap(page, "Edit alarm");
+    await tap(page, "Sound");
     await pickTrack(page, {
         name: "notes.mp3",
         mimeType: "audio/mpeg",
@@ -64,13 +63,13 @@ test("an own track is checked, kept with its alarm and removed with it", async (
 
     await pickTrack(page, "assets/tones/drift.wav");
     await expect(page.getByRole("radio", { name: "drift" })).toBeChecked();
-    await press(page, "Close");
-    await press(page, "Save");
-    await press(page, "Edit alarm");
+    await tap(page, "Close");
+    await tap(page, "Save");
+    await tap(page, "Edit alarm");
     expect(await app.files("tracks")).toHaveLength(1);
 
-    await press(page, "Delete alarm");
-    await press(page, /^Delete$/);
+    await tap(page, "Delete alarm");
+    await tap(page, /^Delete$/);
     await expect(page.getByText("No classic alarms yet")).toBeVisible();
     await expect.poll(() => app.files("tracks")).toEqual([]);
     await expect.poll(app.pending).toEqual([]);

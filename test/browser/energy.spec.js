@@ -4,15 +4,15 @@ import { toMs } from "@/utils/time/units";
 import { expect, test } from "../support/browser";
 import { LONDON } from "../support/seed";
 import { IN_OSLO, NOWHERE, sleepsFrom } from "../support/sleeps";
+import { openTab } from "../support/taps";
 
 const button = (page, name) => page.getByRole("button", { name });
-const tab = (page, name) => page.getByRole("tab", { name });
 const score = (page, card) => page.getByTestId(card).getByRole("img").first();
 
 const openEnergy = async (app, nights, options) => {
     const records = nights.map((night) => ({ night, epochs: null }));
     await app.open({ premium: true, settings: LONDON, nights: records, ...options });
-    await tab(app.page, "Energy").click();
+    await openTab(app.page, "Energy");
 };
 
 test("acceptance 9: Energy minimum", async ({ app, page }) => {
@@ -94,7 +94,7 @@ test("social jet lag follows the chosen free days", async ({ app, page }) => {
 
 test("Profile shows the chronotype", async ({ app, page }) => {
     await openEnergy(app, sleepsFrom("2027-01-05", 7, "21:30-05:30"));
-    await tab(page, "Profile").click();
+    await openTab(page, "Profile");
     await expect(page.getByTestId("chronotype")).toContainText(/Lark.*01:30.*50%/);
 });
 

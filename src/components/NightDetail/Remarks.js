@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -48,4 +49,4 @@ const Remarks = ({ night }) => {
         .map((remark) => <Notice key={remark.body} {...remark} />);
 };
 
-export default Remarks;
+export default memo(Remarks);

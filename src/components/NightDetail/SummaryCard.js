@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
     figure: { minWidth: "47%", maxWidth: "100%" }
 });
 
-export default SummaryCard;
+export default memo(SummaryCard);

@@ -6,6 +6,7 @@ import Chart from "@/components/Charts/Chart";
 import Legend from "@/components/Charts/Legend";
 import { labelWidth } from "@/components/Charts/labelWidth";
 import Card from "@/components/Shared/Card";
+import Later from "@/components/Shared/Later";
 import Notice from "@/components/Shared/Notice";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
@@ -84,13 +85,15 @@ const TimelineCard = ({ night, epochs: { status, value: packed } }) => {
                 >
                     {(plot) => <TimelinePlot night={night} minutes={minutes} {...plot} />}
                 </Chart>
-                <Scrubber
-                    share={share}
-                    onChange={setShare}
-                    label={t("sleep.timeline.title")}
-                    valueText={reading}
-                    inset={margin}
-                />
+                <Later>
+                    <Scrubber
+                        share={share}
+                        onChange={setShare}
+                        label={t("sleep.timeline.title")}
+                        valueText={reading}
+                        inset={margin}
+                    />
+                </Later>
             </View>
             <Legend
                 items={[

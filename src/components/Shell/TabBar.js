@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,9 +17,10 @@ const TABS = [
 
 const TabBar = ({ state, navigation, insets }) => {
     const { t } = useTranslation();
-    useWarmUp(TABS, ({ route }) => {
+    const preload = ({ route }) => {
         if (state.routes[state.index].name !== route) navigation.preload(route);
-    });
+    };
+    useWarmUp(TABS, preload, !useIsFocused());
 
     return (
         <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

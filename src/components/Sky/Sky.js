@@ -8,8 +8,6 @@ import { colors } from "@/theme";
 
 import SkyLayer from "./SkyLayer";
 
-const GROUND = ["transparent", colors.scrim];
-
 /** The real sky at the user's place, behind its children. Each new one fades in. */
 const Sky = ({ style, children, ...rest }) => {
     const current = useSelector(selectSkyColors);
@@ -21,7 +19,7 @@ const Sky = ({ style, children, ...rest }) => {
             {layers.map((layer, index) => (
                 <SkyLayer key={layer.join()} colors={layer} fades={index > 0} />
             ))}
-            <LinearGradient colors={GROUND} style={styles.ground} />
+            {GROUND}
             {children}
         </View>
     );
@@ -31,5 +29,10 @@ const styles = StyleSheet.create({
     sky: { flex: 1, backgroundColor: colors.night },
     ground: { position: "absolute", left: 0, right: 0, bottom: 0, height: "20%" }
 });
+
+// One element for every page, so that React never draws it again.
+const GROUND = (
+    <LinearGradient colors={["transparent", colors.scrim]} style={styles.ground} />
+);
 
 export default Sky;

@@ -36,13 +36,16 @@ export const planNotifications = (input) => {
     const [firstDay, week, weekFollowUps, month] = [[], [], [], []];
     upcoming.forEach((occurrence, index) => {
         const ring = ringOf(occurrence);
-        const followUps = () => followUpsOf(occurrence, upcoming[index + 1]);
-        if (occurrence.snoozed || isTest(occurrence)) urgent.push(ring, ...followUps());
-        else if (ring.at < firstDayEnd) firstDay.push(ring, ...followUps());
-        else if (ring.at > now + WEEK) month.push(ring);
+        const isUrgent = occurrence.snoozed || isTest(occurrence);
+        if (!isUrgent && ring.at >= firstDayEnd && ring.at > now + WEEK)
+            return month.push(ring);
+
+        const followUps = followUpsOf(occurrence, upcoming[index + 1]);
+        if (isUrgent) urgent.push(ring, ...followUps);
+        else if (ring.at < firstDayEnd) firstDay.push(ring, ...followUps);
         else {
             week.push(ring);
-            weekFollowUps.push(...followUps());
+            weekFollowUps.push(...followUps);
         }
     });
 
@@ -55,7 +58,7 @@ export const planNotifications = (input) => {
         .concat(week, weekFollowUps, bedtimes, month)
         .slice(0, Math.max(0, room));
 
-    const plan = urgent.concat(chosen).sort(byTime);
+    const plan = urgent.sort(byTime).concat(chosen);
     if (needsReminder) plan.push(openAppReminder(plan, now, zone));
     return plan.slice(0, CAP[platform]).sort(byTime);
 };

@@ -7,7 +7,7 @@ const DAYS_OF_NOTICE = [2, 1, 0];
 
 /** Asks for the app to be opened, on an evening shortly before the plan's last ring. */
 export const openAppReminder = (plan, now, zone) => {
-    const lastRing = plan.filter(({ kind }) => kind === "ring").pop().at;
+    const lastRing = Math.max(...plan.map(({ kind, at }) => (kind === "ring" ? at : 0)));
     const evening = DAYS_OF_NOTICE.map((days) =>
         instantAt(localDay(lastRing, zone) - days, EVENING_MIN, zone)
     ).find((at) => at > now && at < lastRing);
