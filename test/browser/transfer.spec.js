@@ -102,6 +102,41 @@ test("an import accounts for every record, and a second adds nothing", async ({
     }
 });
 
+test("an imported night keeps its time asleep, or asks before losing it", async ({
+    app,
+    page
+}) => {
+    const night = {
+        start: "2027-01-10T23:00Z",
+        end: "2027-01-11T07:00Z",
+        origin: "imported",
+        reportedAsleepMin: 430
+    };
+    await app.open({ settings: LONDON, nights: [night], path: "/sleep" });
+    const summary = page.getByTestId("night-summary");
+    const getUpAt = async (time) => {
+        await tap(page, "Edit night");
+        await page.getByLabel("Time you got up").fill(time);
+        await tap(page, "Save");
+    };
+
+    await page.getByTestId("night-row").click();
+    await getUpAt("07:30");
+    await expect(summary).toContainText(/Asleep7\sh\s10\smin.*In bed8\sh\s30\smin/);
+
+    await getUpAt("06:00");
+    await expect(page.getByRole("dialog")).toContainText("Time asleep");
+    await tap(page, "Keep editing");
+    await expect(page.getByLabel("Time you got up")).toHaveValue("06:00");
+    await tap(page, "Back", /^Discard$/);
+    await expect(summary).toContainText("Asleep7 h 10 min");
+
+    await getUpAt("06:00");
+    await tap(page, "Save and remove");
+    await expect(summary).toContainText("In bed7 h");
+    await expect(summary).not.toContainText("Asleep");
+});
+
 test("a long import shows progress and can be cancelled", async ({ app, page }) => {
     await app.open({ settings: LONDON, path: "/data" });
     const phone = { now: await app.now(), zone: "Europe/London" };

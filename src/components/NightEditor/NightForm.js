@@ -9,7 +9,6 @@ import Field from "@/components/Shared/Field";
 import Screen from "@/components/Shared/Screen";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useNightDraft } from "@/hooks/useNightDraft";
 import { submitNight } from "@/state/actions/nightEditActions";
 import { selectNights } from "@/state/selectors/nightSelectors";
@@ -18,6 +17,7 @@ import { offeredTags, withTypedTag } from "@/utils/sleep/tags";
 import { MINUTE } from "@/utils/time/units";
 
 import Fault from "./Fault";
+import LossQuestion from "./LossQuestion";
 import MomentField from "./MomentField";
 import TagPicker from "./TagPicker";
 
@@ -27,17 +27,18 @@ const NightForm = ({ night }) => {
     const dispatch = useDispatch();
     const nights = useSelector(selectNights);
     const offered = useMemo(() => offeredTags(nights), [nights]);
-    const { draft, zone, span, dirty, change } = useNightDraft(night);
-    const { leave, question } = useLeaveGuard(dirty, "/sleep");
+    const { draft, zone, span, change, leave, question } = useNightDraft(night);
     const [fault, setFault] = useState(null);
     const [saving, setSaving] = useState(false);
     const scroller = useRef(null);
 
-    const save = async () => {
+    const save = async (acceptsLoss) => {
+        setFault(null);
         setSaving(true);
+        const note = draft.note.trim();
         const tags = withTypedTag(t, draft.tags, draft.typedTag, offered);
         const found = await dispatch(
-            submitNight({ id: night?.id, ...span, note: draft.note.trim(), tags })
+            submitNight({ id: night?.id, ...span, note, tags, acceptsLoss })
         );
         if (!found) return leave();
         setSaving(false);
@@ -56,7 +57,7 @@ const NightForm = ({ night }) => {
                     variant="primary"
                     title={t("common.actions.save")}
                     busy={saving}
-                    onPress={save}
+                    onPress={() => save(false)}
                 />
             }
         >
@@ -73,7 +74,7 @@ const NightForm = ({ night }) => {
                         }}
                     />
                 ))}
-                {fault && <Fault fault={fault} />}
+                {fault?.reason && <Fault fault={fault} />}
                 {span.end > span.start && (
                     <Text variant="caption">
                         {t("sleep.editor.length", {
@@ -97,6 +98,13 @@ const NightForm = ({ night }) => {
                     onChangeText={(note) => change({ note })}
                 />
             </Card>
+            {fault?.lost && (
+                <LossQuestion
+                    lost={fault.lost}
+                    onConfirm={() => save(true)}
+                    onCancel={() => setFault(null)}
+                />
+            )}
             <DiscardQuestion {...question} />
         </Screen>
     );

@@ -3,6 +3,7 @@ import * as v from "valibot";
 import { scoreNight, solarWindowOf } from "@/utils/energy/scores";
 import { Night } from "@/utils/model/night";
 import { range } from "@/utils/numbers";
+import { hasPlace } from "@/utils/place/coordinates";
 import { solarNightFor } from "@/utils/sun/solarNight";
 import { DAY, MINUTE, toIso, toMs } from "@/utils/time/units";
 
@@ -16,13 +17,12 @@ const hasLeftSolarNight = (fields, start, end) => {
 };
 
 const solarFields = (fields, start, end) => {
-    const { lat = null, lon = null } = fields;
-    if (lat === null || lon === null) {
+    if (!hasPlace(fields)) {
         return hasLeftSolarNight(fields, start, end)
             ? { solarNightStart: null, solarNightEnd: null, solarNightFallback: false }
             : {};
     }
-    const solar = solarNightFor({ lat, lon }, start, end);
+    const solar = solarNightFor(fields, start, end);
     return {
         solarNightStart: toIso(solar.start),
         solarNightEnd: toIso(solar.end),
@@ -44,13 +44,11 @@ const stageEpochs = (packed, { start, durationMin, firstRingAt }) => {
     const epochs = packMinutes(packed.start, minutes);
     if (staging !== "staged") return { epochs, figures: { staging } };
 
-    const figures = summariseStages(stages);
     return {
         epochs,
         figures: {
-            ...figures,
+            ...summariseStages(stages),
             staging,
-            asleepMin: durationMin - figures.stageMinutes.awake,
             stageAtAlarm: firstRingAt
                 ? stageOf(Math.floor((toMs(firstRingAt) - origin) / MINUTE) - 1)
                 : null
@@ -61,21 +59,22 @@ const stageEpochs = (packed, { start, durationMin, firstRingAt }) => {
 /**
  * Makes or remakes a Night: stages, summary, solar night and scores. Epochs go in and come
  * out packed, or null. Those outside the night's times are kept, unstaged, so that a later
- * correction can take them back in.
+ * correction can take them back in. Without epochs, `known` stands in for what they give.
  */
-export const finishNight = (fields, packed = null) => {
+export const finishNight = (fields, packed = null, known = { staging: "none" }) => {
     const start = toMs(fields.start);
     const end = toMs(fields.end);
     if (!(end >= start)) throw new RangeError("A night cannot end before it starts");
     const durationMin = Math.round((end - start) / MINUTE);
     const { epochs, figures } = packed
         ? stageEpochs(packed, { start, durationMin, firstRingAt: fields.firstRingAt })
-        : { epochs: null, figures: { staging: "none" } };
+        : { epochs: null, figures: known };
+    const asleepMin = figures.stageMinutes && durationMin - figures.stageMinutes.awake;
 
     const night = v.parse(Night, {
         ...fields,
         ...solarFields(fields, start, end),
-        summary: { sessionId: fields.id, durationMin, ...figures }
+        summary: { ...figures, sessionId: fields.id, durationMin, asleepMin }
     });
     Object.assign(night.summary, scoreNight(night));
     return { night, epochs };

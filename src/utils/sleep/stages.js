@@ -72,10 +72,13 @@ const applyThresholds = (motions) => {
     });
 };
 
+/** Whether enough of a night was sensed for it to have stages. */
+export const isCovered = (sensedMin, durationMin) =>
+    sensedMin > 0 && sensedMin / durationMin >= COVERAGE_NEEDED;
+
 const judgeStaging = (motions) => {
     const sensed = motions.filter((motion) => motion !== null);
-    if (!sensed.length || sensed.length / motions.length < COVERAGE_NEEDED)
-        return "sparse";
+    if (!isCovered(sensed.length, motions.length)) return "sparse";
     return isMotionless(sensed) ? "still" : "staged";
 };
 

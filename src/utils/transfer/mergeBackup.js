@@ -1,17 +1,21 @@
 import { rulesOf } from "@/utils/alarms/rules";
+import { sleepWindowOf } from "@/utils/energy/scores";
 import { DEFAULT_TONE, TONE_IDS } from "@/utils/model/alarm";
 import { range } from "@/utils/numbers";
+import { finishNight } from "@/utils/sleep/finishNight";
 import { dateToDay } from "@/utils/time/calendar";
-import { toMs } from "@/utils/time/units";
+import { SECOND, toMs } from "@/utils/time/units";
 import { localDay } from "@/utils/time/zone";
 
 import { indexNights } from "./nightIndex";
 
+const byNightId = (records) =>
+    new Map(records.map((record) => [record.night.id, record]));
+
 const newRecords = (records, nights) => {
     const stored = indexNights(nights);
-    const byId = new Map(records.map((record) => [record.night.id, record]));
-    return [...byId.values()].filter(({ night }) => {
-        const span = { start: toMs(night.start), end: toMs(night.end) };
+    return [...byNightId(records).values()].filter(({ night }) => {
+        const span = sleepWindowOf(night);
         return !(
             stored.hasId(night.id) ||
             stored.hasStart(span) ||
@@ -20,12 +24,23 @@ const newRecords = (records, nights) => {
     });
 };
 
-/** A night that came by spreadsheet first gets its minutes back. */
+// A spreadsheet holds times to the second.
+const isCorrected = (night, original) =>
+    ["start", "end"].some(
+        (edge) => Math.abs(toMs(night[edge]) - toMs(original[edge])) >= SECOND
+    );
+
+/** A night that came by spreadsheet first gets its minutes back, staged for its own times. */
 const missingEpochs = (records, { nights, idsWithEpochs }) => {
-    const epochsById = new Map(records.map(({ night, epochs }) => [night.id, epochs]));
+    const byId = byNightId(records);
     return nights
-        .filter(({ id }) => !idsWithEpochs.has(id) && epochsById.get(id))
-        .map((night) => ({ night, epochs: epochsById.get(night.id) }));
+        .filter(({ id }) => !idsWithEpochs.has(id) && byId.get(id)?.epochs)
+        .map((night) => {
+            const { night: original, epochs } = byId.get(night.id);
+            return isCorrected(night, original)
+                ? finishNight(night, epochs)
+                : { night, epochs };
+        });
 };
 
 const newAlarms = (alarms, own) => {

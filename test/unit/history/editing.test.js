@@ -2,6 +2,7 @@ import { createI18n } from "@/locales";
 import { saveNight } from "@/state/actions/nightActions";
 import { submitNight } from "@/state/actions/nightEditActions";
 import { selectNights } from "@/state/selectors/nightSelectors";
+import { epochsKey } from "@/state/storage/keys";
 import { explainWakeQuality } from "@/utils/energy/explain";
 import { range } from "@/utils/numbers";
 import { packMinutes } from "@/utils/sleep/epochCodec";
@@ -20,11 +21,7 @@ const submit = (app, id, start, end, rest) =>
 // Awake for the first hour, then lightly asleep.
 const withTrackedNight = async (rest) => {
     const fields = sleepOn("2027-02-05", "23:00-07:00", { origin: "tracked", ...rest });
-    const minutes = range(0, 480).map((n) => ({
-        motion: n < 60 ? 0.8 : 0.2,
-        noiseDb: null,
-        stage: null
-    }));
+    const minutes = range(0, 480).map((n) => ({ motion: n < 60 ? 0.8 : 0.2 }));
     const { night, epochs } = finishNight(fields, packMinutes(fields.start, minutes));
     const app = await startTestApp({ now: at("05T12:00"), zone: "Europe/London" });
     await app.dispatch(saveNight(night, epochs));
@@ -67,15 +64,42 @@ test("a sleep may start as another ends", async () => {
 });
 
 test("a correction restages the night, and undoing it loses nothing", async () => {
-    const { app, night } = await withTrackedNight();
-    await submit(app, night.id, "05T01:00", "05T07:00");
+    const { app, night } = await withTrackedNight({
+        firstRingAt: "2027-02-05T07:00:00Z",
+        actualWake: "2027-02-05T07:00:00Z",
+        sounds: { heardSec: 28_800, snoreSec: 600, talkSec: 5, noiseSec: 9, snoreDb: -30 }
+    });
+    const epochs = app.stored(epochsKey(night.id));
+    await submit(app, night.id, "05T01:00", "05T06:00");
     expect(selectNights(app.state())[0].summary).toMatchObject({
-        durationMin: 360,
-        asleepMin: 360
+        durationMin: 300,
+        asleepMin: 300,
+        stageAtAlarm: null
     });
 
+    await app.reopen();
     await submit(app, night.id, "04T23:00", "05T07:00");
     expect(selectNights(app.state())).toEqual([night]);
+    expect(app.stored(epochsKey(night.id))).toEqual(epochs);
+});
+
+test("a correction that would lose a figure is saved only once that is accepted", async () => {
+    const night = sleepOn("2027-02-05", "23:00-07:00", {
+        origin: "imported",
+        reportedAsleepMin: 430
+    });
+    const app = await startTestApp({ now: at("05T12:00") });
+    await app.dispatch(saveNight(night));
+    await submit(app, night.id, "04T23:00", "05T07:00", { note: "Cold" });
+
+    const cut = [night.id, "04T23:00", "05T06:30"];
+    expect(await submit(app, ...cut)).toEqual({ lost: ["asleep"] });
+    expect(selectNights(app.state())).toEqual([{ ...night, note: "Cold" }]);
+
+    expect(await submit(app, ...cut, { acceptsLoss: true })).toBeNull();
+    expect(selectNights(app.state())).toMatchObject([
+        { reportedAsleepMin: null, summary: { durationMin: 450 } }
+    ]);
 });
 
 test("a mistyped year is refused", async () => {
@@ -116,7 +140,9 @@ test("a night with no place keeps its solar night only while it keeps its date",
     await app.dispatch(saveNight(night));
     await submit(app, night.id, "02T23:30", "03T07:00");
     expect(selectNights(app.state())[1].summary.alignment).toBe(100);
-    await submit(app, night.id, "01T23:30", "02T07:00");
+    const moved = [night.id, "01T23:30", "02T07:00"];
+    expect(await submit(app, ...moved)).toEqual({ lost: ["alignment"] });
+    await submit(app, ...moved, { acceptsLoss: true });
     expect(selectNights(app.state())[1].summary.alignment).toBeNull();
 });
 

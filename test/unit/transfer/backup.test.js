@@ -2,11 +2,14 @@ import fc from "fast-check";
 import { strFromU8, strToU8 } from "fflate";
 
 import { commitData } from "@/state/actions/nightActions";
+import { submitNight } from "@/state/actions/nightEditActions";
 import { eraseAllData } from "@/state/actions/storageActions";
 import { openFile, saveImport, shareSpreadsheet } from "@/state/actions/transferActions";
+import { selectNights } from "@/state/selectors/nightSelectors";
 import { selectIsPremium } from "@/state/selectors/premiumSelectors";
 import { TONE_IDS } from "@/utils/model/alarm";
 import { EVERY_DAY } from "@/utils/time/calendar";
+import { HOUR, toMs } from "@/utils/time/units";
 
 import { makeSampleNights } from "../../../dev/sampleNights";
 import { LONDON } from "../../support/seed";
@@ -150,15 +153,39 @@ test("a restore that fails at its last write changes nothing", async () => {
     expect([...contents.keys()].filter((key) => key.includes("/"))).toEqual([]);
 });
 
-test("nights that came by spreadsheet get their minutes back from a backup", async () => {
-    const app = await oldPhone();
-    await app.dispatch(shareSpreadsheet());
-    const other = await newPhone();
-    const { imported } = await open(other, app.services.documents.shared[0].bytes);
-    await other.dispatch(saveImport(imported));
+describe("nights that came by spreadsheet", () => {
+    const bothPhones = async () => {
+        const app = await oldPhone();
+        await app.dispatch(shareSpreadsheet());
+        const other = await newPhone();
+        const { imported } = await open(other, app.services.documents.shared[0].bytes);
+        await other.dispatch(saveImport(imported));
+        return { app, other };
+    };
 
-    expect((await restore(other, await backUp(app))).newNights).toBe(0);
-    expect((await belongingsOf(other)).epochs).toEqual((await belongingsOf(app)).epochs);
+    test("get their minutes back from a backup", async () => {
+        const { app, other } = await bothPhones();
+        expect((await restore(other, await backUp(app))).newNights).toBe(0);
+        expect((await belongingsOf(other)).epochs).toEqual(
+            (await belongingsOf(app)).epochs
+        );
+    });
+
+    test("and with them the stages that a correction cost", async () => {
+        const { app, other } = await bothPhones();
+        const [night] = selectNights(other.state());
+        const start = toMs(night.start);
+        await other.dispatch(
+            submitNight({ ...night, start, end: start + 5 * HOUR, acceptsLoss: true })
+        );
+        expect(selectNights(other.state())[0].summary.staging).toBe("none");
+
+        await restore(other, await backUp(app));
+        expect(selectNights(other.state())[0].summary).toMatchObject({
+            staging: "staged",
+            durationMin: 300
+        });
+    });
 });
 
 test("a file over the limit is refused before it is read", async () => {
