@@ -11,6 +11,9 @@ const FILE_MAX_MB = 100;
 const SLICE_BYTES = 64 * 1024;
 const ZIP_SLICE_BYTES = 16 * 1024;
 
+/** What the decoder puts in place of bytes that are not UTF-8. */
+export const UNREADABLE_LETTER = "\uFFFD";
+
 export const checkSize = (bytes) => {
     if (bytes > FILE_MAX_MB * 1e6) throw new Refusal("tooLarge", { limit: FILE_MAX_MB });
 };

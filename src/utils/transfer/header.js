@@ -11,8 +11,7 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const HEAD_CHARS = 64 * 1024;
 const HEAD_LINES = 50;
 
-// Zero bytes stay, so that a file saved as UTF-16 does not pass for a known one.
-const plain = (title) => title.toLowerCase().replace(/[^a-z\0]/g, "");
+const plain = (title) => title.toLowerCase().replace(/[^a-z]/g, "");
 
 /** `{ format, places }` if the cells are a header: where each column is, or -1. */
 export const readHeader = (cells) => {
@@ -41,7 +40,9 @@ export const findHeader = (text) => {
     for (const line of filled.slice(0, HEAD_LINES)) {
         for (const delimiter of DELIMITERS) {
             const header = readHeader(splitLine(line, delimiter));
-            if (header) return { ...header, delimiter };
+            if (!header) continue;
+            if (line.includes("\0")) throw new Refusal("utf16");
+            return { ...header, delimiter };
         }
     }
     throw new Refusal(filled.length ? "unknownFormat" : "empty");

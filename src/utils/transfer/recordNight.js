@@ -7,6 +7,7 @@ import { offeredTags } from "@/utils/sleep/tags";
 import { DAY, MINUTE, SECOND, toIso } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";
 
+import { UNREADABLE_LETTER } from "./fileText";
 import { Refusal, quoted } from "./refusal";
 
 const TAGS_MAX = 50;
@@ -33,6 +34,14 @@ const wordsOf = ({ note = "", tags = [] }) => {
         note: [note, ...others].join("\n").trim(),
         tags: unique.filter(fits)
     };
+};
+
+/** A night is not stored with garbled words, since a second import could not mend them. */
+const checkLetters = ({ note = "", tags = [] }) => {
+    const garbled = [...note.split(/\s/), ...tags].find((word) =>
+        word.includes(UNREADABLE_LETTER)
+    );
+    if (garbled) throw new Refusal("notUtf8", quoted(garbled));
 };
 
 const measuresOf = ({ asleepMin = null, awakeMin, snoreSec = null }, { start, end }) => {
@@ -62,6 +71,7 @@ const withOwnFields = (night, { summary, ...fields }) => {
 
 /** A record as `{ night, isShortened }`. Other apps' nights get no stages. */
 export const recordToNight = (record, { id, span }, phone) => {
+    checkLetters(record);
     const { note, tags } = wordsOf(record);
     const { night } = finishNight({
         id,

@@ -117,10 +117,37 @@ test("however a spreadsheet saves a file, it gives the same nights", async () =>
     );
 });
 
-test("a file saved as UTF-16 is refused whole, with the advice to save it as UTF-8", async () => {
-    const text =
-        "\uFEFFsid\tstart\tstop\trating\r\n1\t1772579700000\t1772604300000\t4\r\n";
-    await expect(importFile(Buffer.from(text, "utf16le"))).rejects.toMatchObject({
-        code: "unknownFormat"
+describe("a file that is not UTF-8", () => {
+    const text = [
+        "Start;End;Sleep Quality;City;Weather temperature (°C);Notes",
+        "2026-02-01 23:00;2026-02-02 07:00;—;Köln;4;Read",
+        "2026-02-02 23:00;2026-02-03 07:00;80%;;4;Read:Café noir"
+    ].join("\r\n");
+    const windows1252 = (words) => Buffer.from(words.replace("—", "\x97"), "latin1");
+
+    test("costs only the records with garbled words, until it is saved as UTF-8", async () => {
+        const { nights, refused } = await importFile(windows1252(text));
+        expect(nights).toMatchObject([{ tags: ["Read"] }]);
+        expect(refused).toEqual([
+            { line: 3, code: "notUtf8", details: { value: "Caf\uFFFD noir" } }
+        ]);
+        expect(await importFile(text, { nights })).toMatchObject({
+            nights: [{ tags: ["Read", "Café noir"] }],
+            duplicates: 1
+        });
+    });
+
+    test("quotes the garbled word of a note", async () => {
+        const file =
+            "sid,start,stop,comment\n1,1772579700000,1772604300000,Sehr müde heute";
+        expect((await importFile(windows1252(file))).refused).toEqual([
+            { line: 2, code: "notUtf8", details: { value: "m\uFFFDde" } }
+        ]);
+    });
+
+    test("is refused by name if it is UTF-16, in either byte order", async () => {
+        const bytes = Buffer.from(`\uFEFF${text.replaceAll(";", "\t")}`, "utf16le");
+        await expect(importFile(bytes)).rejects.toMatchObject({ code: "utf16" });
+        await expect(importFile(bytes.swap16())).rejects.toMatchObject({ code: "utf16" });
     });
 });

@@ -87,6 +87,11 @@ test("an export imports again with every field, to the second", async () => {
     );
 });
 
+test("a note that was stored garbled does not cost its night", async () => {
+    const file = await exported(nightWith({ note: "Caf\uFFFD" }));
+    expect((await importFile(file)).nights).toMatchObject([{ note: "Caf?" }]);
+});
+
 test("times edited in the spreadsheet are scored afresh", async () => {
     const file = (await exported(nightWith())).replace("07:40:00", "05:40:00");
     const [{ summary }] = (await importFile(file)).nights;

@@ -5,6 +5,7 @@ import { dayToDate } from "@/utils/time/calendar";
 import { toMs } from "@/utils/time/units";
 import { localDay } from "@/utils/time/zone";
 
+import { UNREADABLE_LETTER } from "../fileText";
 import { eachInSlices } from "../slices";
 import { COLUMNS } from "./eastsillColumns";
 
@@ -35,7 +36,8 @@ const toCells = (night) => {
 export const writeCsv = async (nights, onProgress) => {
     const lines = [BYTE_ORDER_MARK, toLine(COLUMNS.map(({ title }) => title))];
     await eachInSlices(nights, (night) => lines.push(toLine(toCells(night))), onProgress);
-    return strToU8(lines.join(""));
+    // A letter that is already lost would get its row refused on the way back in.
+    return strToU8(lines.join("").replaceAll(UNREADABLE_LETTER, "?"));
 };
 
 // The others are read as in every format.
