@@ -1,8 +1,9 @@
 import * as Location from "expo-location";
 
 import { MINUTE, SECOND } from "@/utils/time/units";
+import { within } from "@/utils/within";
 
-import { within } from "./within";
+import { after } from "./clock";
 
 const PATIENCE = 15 * SECOND;
 // Shorter than any flight, so a remembered fix is never the place that was left.
@@ -21,7 +22,7 @@ export const createLocator = () => ({
     requestPermission: async () =>
         (await Location.requestForegroundPermissionsAsync()).status,
     locate: async () => {
-        const position = await within(PATIENCE, findPosition()).catch(() => null);
+        const position = await within(after, PATIENCE, findPosition()).catch(() => null);
         return (
             position && { lat: position.coords.latitude, lon: position.coords.longitude }
         );

@@ -2,9 +2,10 @@ import { createAudioPlayer } from "expo-audio";
 
 import { TONES } from "@/assets";
 import { SECOND } from "@/utils/time/units";
+import { within } from "@/utils/within";
 
+import { after } from "../clock";
 import { appFile } from "../files/folders";
-import { within } from "../within";
 
 const PATIENCE = 5 * SECOND;
 
@@ -35,7 +36,7 @@ export const openSound = (source, { isReady, onEnd }) => {
         player,
         confirm: async () => {
             if (isReady(player.currentStatus)) return;
-            const status = await within(PATIENCE, outcome);
+            const status = await within(after, PATIENCE, outcome);
             if (!status || status.error)
                 throw new Error(status?.error ?? "The player stalled");
         },

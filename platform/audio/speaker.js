@@ -4,8 +4,9 @@ import { VolumeManager } from "react-native-volume-manager";
 
 import { AudioError } from "@/services/audio";
 import { SECOND } from "@/utils/time/units";
+import { within } from "@/utils/within";
 
-import { within } from "../within";
+import { after } from "../clock";
 import { openSound } from "./sound";
 
 const VIBRATION_PATTERN = [0, 700, 900];
@@ -51,7 +52,8 @@ export const createSpeaker = () => {
     };
 
     const start = async (sound, interruptionMode) => {
-        if (sound === current) await within(MODE_PATIENCE, setMode(interruptionMode));
+        if (sound === current)
+            await within(after, MODE_PATIENCE, setMode(interruptionMode));
         if (sound === current) sound.player.play();
     };
 

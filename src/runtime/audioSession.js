@@ -1,6 +1,7 @@
 import { AudioError } from "@/services/audio";
 import { createTurns } from "@/utils/inTurn";
 import { SECOND } from "@/utils/time/units";
+import { within } from "@/utils/within";
 
 // Most important first. The microphone comes after all of them.
 const ROLES = ["ring", "preview", "windDown"];
@@ -8,6 +9,8 @@ const CHECK_EVERY = 5 * SECOND;
 const PATIENCE = 3 * SECOND;
 // Longer than the speaker itself waits for a slow file.
 const PLAY_PATIENCE = 10 * SECOND;
+
+const stall = () => Promise.reject(new AudioError("stalled"));
 
 /**
  * The one owner of the speaker and the microphone. On iOS an open microphone silences
@@ -29,13 +32,7 @@ export const createAudioSession = ({ clock, microphone, speaker }) => {
             .find(Boolean) ?? null;
 
     // Calls take turns, so one that hung would hold up the alarm, and Stop.
-    const limited = (ms, call) =>
-        new Promise((resolve, reject) => {
-            const cancel = clock.after(ms, () => reject(new AudioError("stalled")));
-            call.then(resolve, reject).then(() => cancel());
-        });
-
-    const patiently = (call) => limited(PATIENCE, call).catch(() => {});
+    const patiently = (call) => within(clock.after, PATIENCE, call).catch(() => {});
 
     const release = async () => {
         const last = holder;
@@ -65,7 +62,8 @@ export const createAudioSession = ({ clock, microphone, speaker }) => {
         };
         try {
             const { source, loop, volume } = wish;
-            await limited(PLAY_PATIENCE, speaker.play(source, { loop, volume, onEnd }));
+            const starting = speaker.play(source, { loop, volume, onEnd });
+            await within(clock.after, PLAY_PATIENCE, starting, stall);
             wish.played = true;
         } catch (error) {
             // A loop that has played is only interrupted, and the next check tries again.

@@ -7,6 +7,7 @@ import { createListener } from "@/utils/sound/listener";
 import { createSoundTotals } from "@/utils/sound/soundTotals";
 import { createStreamTimes } from "@/utils/sound/streamTimes";
 import { SECOND } from "@/utils/time/units";
+import { within } from "@/utils/within";
 
 import { createClipKeeper } from "./clipKeeper";
 
@@ -81,10 +82,7 @@ export const startListening = (context, session) => {
     const finishEvents = async () => {
         listener.flush();
         clipJobs.advance(Infinity);
-        await new Promise((resolve) => {
-            const cancel = clock.after(DISK_PATIENCE, resolve);
-            keeper.finished().then(() => resolve(cancel()));
-        });
+        await within(clock.after, DISK_PATIENCE, keeper.finished());
     };
 
     const stop = async () => {
