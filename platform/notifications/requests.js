@@ -4,12 +4,13 @@ import {
     SchedulableTriggerInputTypes
 } from "expo-notifications";
 
+import { isSounding } from "@/utils/alarms/steps";
 import { SECOND } from "@/utils/time/units";
 
 import { categoryOf } from "./buttons";
 import { QUIET_CHANNEL, alarmChannelOf, soundFileOf } from "./channels";
 
-export const isAlarm = (item) => ["ring", "follow-up"].includes(item?.payload.kind);
+export const isAlarm = (item) => item !== null && isSounding(item);
 
 const alarmContent = ({ soundId, payload }) => ({
     sound: soundFileOf(soundId),

@@ -11,6 +11,7 @@ import { SECOND } from "@/utils/time/units";
 import { startAlarmClock } from "./alarmClock";
 import { followState } from "./followState";
 import { createRingSound } from "./ringSound";
+import { timersRun } from "./timersRun";
 
 const RISE_STEP = SECOND;
 const CHECK_EVERY = 5 * SECOND;
@@ -39,8 +40,8 @@ export const startRinger = (context) => {
         const { soundId, gradual } = active.occurrence;
         const { phase, left, volume } = ringCycle(clock.now() - active.startedAt);
         if (phase === "over") return store.dispatch(giveUpRing());
-        // Android stops timers in the background, which would leave the volume half risen.
-        const rises = gradual && (device.foreground || device.platform !== "android");
+        // Without timers the volume would stay half risen.
+        const rises = gradual && timersRun(device);
         if (phase === "ringing") sound.ring(soundId, rises ? volume : 1);
         else sound.hush();
         cancelTimer = clock.after(

@@ -3,6 +3,8 @@ import { selectWindDownEnd } from "@/state/selectors/sessionSelectors";
 import { WIND_DOWN_TONE } from "@/utils/model/alarm";
 import { MINUTE, SECOND } from "@/utils/time/units";
 
+import { timersRun } from "../timersRun";
+
 const VOLUME = 0.5;
 const FADE_OUT = 3 * MINUTE;
 const FADE_STEP = 5 * SECOND;
@@ -25,9 +27,8 @@ export const createWindDown = ({ store, services: { audio, clock } }) => {
         const left = endsAt - clock.now();
         if (left <= 0) return void store.dispatch(sessionChanged({ state: "tracking" }));
 
-        // Android stops timers in the background, so the tone would play all night.
-        const { foreground, platform } = store.getState().device;
-        if (!foreground && platform === "android") return stop();
+        // Without timers the tone would play all night.
+        if (!timersRun(store.getState().device)) return stop();
 
         cancelStep = clock.after(Math.min(left, FADE_STEP), step);
         const volume = VOLUME * Math.min(1, left / FADE_OUT);

@@ -1,7 +1,14 @@
 import { createReducer, current } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
-import { isTest, merge, partsOf, sharePart, snoozeOf } from "@/utils/alarms/occurrence";
+import {
+    SAME_MORNING,
+    isTest,
+    merge,
+    partsOf,
+    sharePart,
+    snoozeOf
+} from "@/utils/alarms/occurrence";
 import { Ring } from "@/utils/model/ring";
 import { DAY, HOUR } from "@/utils/time/units";
 
@@ -10,8 +17,6 @@ import * as rings from "../actions/ringActions";
 import { basisMoved, classicSwitched } from "../actions/scheduleActions";
 import { settingsChanged } from "../actions/settingsActions";
 
-// Later than this, the same date is a new morning: the traveller has crossed the date line.
-const SAME_MORNING = 12 * HOUR;
 // A clock that is put back by more than this was wrong, and what rang by it does not count.
 const CLOCK_SLIP = 2 * HOUR;
 const FINISHED_KEPT = 64;
@@ -24,6 +29,7 @@ const remove = (state, list, matches) => {
         state[list] = state[list].filter((item) => !matches(item));
 };
 
+// Past `until`, the same date is a new morning: the traveller has crossed the date line.
 const close = (state, turns, rangAt) =>
     turns.forEach((turn) =>
         state.closed.push({ ...turn, until: turn.at + SAME_MORNING, rangAt })

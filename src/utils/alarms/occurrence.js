@@ -1,8 +1,10 @@
 import { groupBy } from "@/utils/lists";
 import { isClassic } from "@/utils/model/alarm";
-import { MINUTE } from "@/utils/time/units";
+import { HOUR, MINUTE } from "@/utils/time/units";
 
 export const MAX_SNOOZES = 3;
+/** Two rings of one alarm that lie further apart than this wake for different mornings. */
+export const SAME_MORNING = 12 * HOUR;
 const ANSWER_WITHIN = 30 * MINUTE;
 const ANSWER_TEST_WITHIN = 2 * MINUTE;
 

@@ -1,9 +1,6 @@
 import { groupBy } from "@/utils/lists";
-import { HOUR } from "@/utils/time/units";
 
-import { byTime, minuteOf, sharePart } from "./occurrence";
-
-const SAME_MORNING = 12 * HOUR;
+import { SAME_MORNING, byTime, minuteOf, sharePart } from "./occurrence";
 
 export const isSounding = ({ payload }) =>
     payload.kind === "ring" || payload.kind === "follow-up";
