@@ -1,8 +1,8 @@
 import { join } from "node:path";
 import * as v from "valibot";
 
+import { SOUND_TYPES } from "@/utils/model/night";
 import { range } from "@/utils/numbers";
-import { SOUND_TYPES } from "@/utils/sound/classifier";
 import { ANALYSIS_RATE } from "@/utils/sound/spectrum";
 
 import { readInputs } from "../replay/readInputs";

@@ -1,7 +1,8 @@
-import { SOUND_TYPES } from "@/utils/sound/classifier";
+import { SOUND_TYPES } from "@/utils/model/night";
+import { sum } from "@/utils/numbers";
 import { INPUT_FEATURES } from "@/utils/sound/features";
 import { finish } from "@/utils/sound/jobs";
-import { embed, score, softmax } from "@/utils/sound/network";
+import { embed, score } from "@/utils/sound/network";
 
 import { createExampleSource } from "./examples";
 import { addGradients } from "./gradients";
@@ -68,6 +69,13 @@ const createOptimiser = (values, slopes, decay) => {
         }
         slopes.fill(0);
     };
+};
+
+const softmax = (scores) => {
+    const top = Math.max(...scores);
+    const odds = scores.map((value) => Math.exp(value - top));
+    const total = sum(odds);
+    return odds.map((value) => value / total);
 };
 
 /** The slope of the cross-entropy, against a target that leaves a little doubt. */

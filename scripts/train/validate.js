@@ -1,5 +1,6 @@
+import { SOUND_TYPES } from "@/utils/model/night";
 import { mean, range, sum } from "@/utils/numbers";
-import { SOUND_TYPES, likeliestType, scoreSound } from "@/utils/sound/classifier";
+import { likeliestType, scoreSound } from "@/utils/sound/classifier";
 import { finish } from "@/utils/sound/jobs";
 import { ANALYSIS_RATE } from "@/utils/sound/spectrum";
 

@@ -1,6 +1,6 @@
 import { ServiceError, defineInterface } from "./interface";
 
-/** Codes: "diskFull", "failed". */
+/** Codes: "diskFull", "tooLarge", "failed". */
 export class FileError extends ServiceError {}
 
 /** The part of AsyncStorage that the app uses, with its signatures. */
@@ -13,7 +13,7 @@ export const Storage = defineInterface("Storage", [
 
 /**
  * The app's audio files. A `fileUri` is relative to the app's own folder, such as
- * "clips/<id>.wav" or "tracks/<id>.mp3", because iOS moves that folder on an update.
+ * "tracks/<id>.mp3", because iOS moves that folder on an update.
  */
 export const Files = defineInterface("Files", [
     // (fileUri, Uint8Array) => Promise; rejects with a FileError

@@ -13,7 +13,7 @@ import { deleteClip } from "@/state/actions/clipActions";
 import { clipsKey } from "@/state/storage/keys";
 import { SoundLog } from "@/utils/model/clip";
 import { clipsOf } from "@/utils/sound/clipLog";
-import { isPartlyHeard } from "@/utils/sound/snoreTrend";
+import { isPartlyHeard } from "@/utils/sound/coverage";
 
 import ClipRow from "./ClipRow";
 

@@ -8,7 +8,7 @@ import Text from "@/components/Shared/Text";
 import { useSoundFormat } from "@/hooks/useSoundFormat";
 import { colors, space } from "@/theme";
 import { SOUND_TYPES } from "@/utils/model/night";
-import { isHeardBeyond, isPartlyHeard } from "@/utils/sound/snoreTrend";
+import { isHeardBeyond, isPartlyHeard } from "@/utils/sound/coverage";
 
 const SoundFigures = ({ night }) => {
     const { t } = useTranslation();

@@ -1,10 +1,9 @@
+import { SOUND_TYPES } from "@/utils/model/night";
+
 import { measureFrames, toInput } from "./features";
 import { embed, score } from "./network";
 import { createResampler } from "./resample";
 import { ANALYSIS_RATE } from "./spectrum";
-
-/** In the order of the networks' scores. */
-export const SOUND_TYPES = ["snore", "talk", "noise"];
 
 const RESAMPLED_PER_STEP = 1200;
 // The networks look at 0.7 s at a time, so anything shorter is padded with silence.
@@ -22,7 +21,7 @@ function* toAnalysisRate(samples, sampleRate) {
     return resampled;
 }
 
-/** A job that gives a sound's log-odds for each type: the mean over the networks. */
+/** A job that gives a sound's log-odds for each of `SOUND_TYPES`: the networks' mean. */
 export function* scoreSound(networks, samples, sampleRate) {
     const frames = yield* measureFrames(yield* toAnalysisRate(samples, sampleRate));
     const input = yield* toInput(frames);

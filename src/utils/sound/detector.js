@@ -1,3 +1,5 @@
+import { CLIP_MAX_SEC } from "@/utils/model/clip";
+
 import { BREATH_TICKS, LONGEST_EVENT_TICKS, createBurstJoiner } from "./bursts";
 import { createGate } from "./gate";
 import { TICKS_PER_SEC, meanPower, toDb } from "./level";
@@ -7,7 +9,7 @@ import { toInt16 } from "./wav";
 
 const LEAD_IN_TICKS = TICKS_PER_SEC;
 const TAIL_TICKS = 0.5 * TICKS_PER_SEC;
-const LONGEST_CLIP_TICKS = 15 * TICKS_PER_SEC;
+const LONGEST_CLIP_TICKS = CLIP_MAX_SEC * TICKS_PER_SEC;
 const HELD_TICKS = LONGEST_EVENT_TICKS + BREATH_TICKS + 3 * TICKS_PER_SEC;
 const STEPS_PER_TICK = 7;
 const CONVERTED_PER_STEP = 8000;

@@ -1,5 +1,3 @@
-import { sum } from "@/utils/numbers";
-
 const PRODUCTS_PER_STEP = 16_000;
 
 /** Writes one row of a layer's output. Four units at once share each read of the input. */
@@ -76,11 +74,4 @@ export const score = (head, pooled) => {
     const scores = new Array(head.biases.length).fill(0);
     applyAt(head, pooled, 0, scores, 0);
     return scores;
-};
-
-export const softmax = (scores) => {
-    const top = Math.max(...scores);
-    const odds = scores.map((value) => Math.exp(value - top));
-    const total = sum(odds);
-    return odds.map((value) => value / total);
 };

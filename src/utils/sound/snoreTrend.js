@@ -1,20 +1,11 @@
 import { mean, sum } from "@/utils/numbers";
 import { recentSleepDays } from "@/utils/sleep/sleepDays";
 
+import { isPartlyHeard } from "./coverage";
+
 export const TREND_DAYS = 28;
 const COMPARED_DAYS = 90;
 const FEWEST_COMPARED = 3;
-
-const WELL_HEARD = 0.7;
-const SLIGHT_EXCESS_MIN = 5;
-
-/** Whether the microphone was live for too little of a night to speak for all of it. */
-export const isPartlyHeard = ({ sounds, summary }) =>
-    (sounds.heardSec ?? Infinity) < WELL_HEARD * summary.durationMin * 60;
-
-/** Whether a correction has made the night shorter than the recording behind its totals. */
-export const isHeardBeyond = ({ sounds, summary }) =>
-    sounds.heardSec > (summary.durationMin + SLIGHT_EXCESS_MIN) * 60;
 
 const heardNights = (sleepDays, today, dayCount) =>
     recentSleepDays(sleepDays, today, dayCount)

@@ -1,6 +1,7 @@
+import { SOUND_TYPES } from "@/utils/model/night";
 import { mean } from "@/utils/numbers";
 
-import { SOUND_TYPES, likeliestType, scoreSound } from "./classifier";
+import { likeliestType, scoreSound } from "./classifier";
 import { TICKS_PER_SEC } from "./level";
 import { breathRhythm } from "./rhythm";
 

@@ -2,8 +2,9 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import { SOUND_TYPES } from "@/utils/model/night";
 import { range, sum } from "@/utils/numbers";
-import { SOUND_TYPES, likeliestType, scoreSound } from "@/utils/sound/classifier";
+import { likeliestType, scoreSound } from "@/utils/sound/classifier";
 import { INPUT_FEATURES } from "@/utils/sound/features";
 import { finish } from "@/utils/sound/jobs";
 import { embed, score } from "@/utils/sound/network";
