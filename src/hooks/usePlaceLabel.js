@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { selectSettings } from "@/state/selectors/settingsSelectors";
+import { hasPlace } from "@/utils/place/coordinates";
 
 import { useFormat } from "./useFormat";
 
@@ -10,7 +11,7 @@ export const usePlaceLabel = () => {
     const { t } = useTranslation();
     const format = useFormat();
     const { lat, lon, placeName, locationSource } = useSelector(selectSettings);
-    if (lat === null || lon === null) return null;
+    if (!hasPlace({ lat, lon })) return null;
 
     const source = t(`place.sources.${locationSource}`);
     if (!placeName) {

@@ -1,10 +1,11 @@
+import { hasPlace } from "@/utils/place/coordinates";
+
 import { selectZone } from "./deviceSelectors";
-import { selectPlace, selectSettings } from "./settingsSelectors";
+import { selectSettings } from "./settingsSelectors";
 
 /** Whether the device has changed zone since the place was last chosen or confirmed. */
 export const selectHasTravelled = (state) => {
-    const { homeZone } = selectSettings(state);
-    return (
-        selectPlace(state) !== null && homeZone !== null && homeZone !== selectZone(state)
-    );
+    const settings = selectSettings(state);
+    const { homeZone } = settings;
+    return hasPlace(settings) && homeZone !== null && homeZone !== selectZone(state);
 };

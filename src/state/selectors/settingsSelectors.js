@@ -1,13 +1,14 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { chooseLanguage } from "@/utils/language/languages";
+import { hasPlace } from "@/utils/place/coordinates";
 
 export const selectSettings = (state) => state.settings;
 
 /** `{ lat, lon }`, or null before a place is chosen. */
 export const selectPlace = createSelector(
     [(state) => state.settings.lat, (state) => state.settings.lon],
-    (lat, lon) => (lat === null || lon === null ? null : { lat, lon })
+    (lat, lon) => (hasPlace({ lat, lon }) ? { lat, lon } : null)
 );
 
 export const selectLanguage = createSelector(
