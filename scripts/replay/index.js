@@ -1,14 +1,15 @@
-const COMMANDS = ["sun", "plan", "stages", "tag", "listen", "rhythm", "import"];
+import { runCommand } from "../runCommand";
 
-const replay = async ([command, ...args]) => {
-    if (!COMMANDS.includes(command) || !args.length) {
-        throw new Error(`usage: npm run replay -- ${COMMANDS.join("|")} FILE…`);
-    }
+const ON_FILES = ["sun", "plan", "stages", "tag", "listen", "rhythm"];
+const USAGE = `usage: npm run replay -- ${ON_FILES.join("|")} FILE…
+       npm run replay -- import ZONE FILE…`;
+
+runCommand(async ([command, ...args]) => {
+    const hasFiles =
+        command === "import"
+            ? args.length > 1
+            : ON_FILES.includes(command) && args.length;
+    if (!hasFiles) throw new Error(USAGE);
     const { run } = require(`./${command}`);
     process.stdout.write(`${JSON.stringify(await run(args))}\n`);
-};
-
-replay(process.argv.slice(2)).catch((error) => {
-    console.error(error.message);
-    process.exitCode = 1;
 });

@@ -30,4 +30,4 @@ const planFor = ({ now: iso, platform, ...setup }) => {
     );
 };
 
-export const run = ([file]) => readInputs(file, Input).map(planFor);
+export const run = (files) => readInputs(files, Input).map(planFor);

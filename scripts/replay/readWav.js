@@ -1,6 +1,6 @@
-import { readFileSync } from "node:fs";
-
 import { checkSampleRate } from "@/utils/sound/resample";
+
+import { decodeFile } from "./decodeFile";
 
 const PCM = 1;
 const EXTENSIBLE = 0xfffe;
@@ -35,11 +35,4 @@ const decodeWav = (bytes) => {
 };
 
 /** Reads a 16-bit mono WAV file as `{ samples, sampleRate }`, or says what is wrong. */
-export const readWav = (file) => {
-    const bytes = readFileSync(file);
-    try {
-        return decodeWav(bytes);
-    } catch (error) {
-        throw new Error(`${file}: ${error.message}`);
-    }
-};
+export const readWav = (file) => decodeFile(file, decodeWav);

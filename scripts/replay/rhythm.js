@@ -38,4 +38,4 @@ const rhythmOf = ({ now, nights: sleeps, ...where }) => {
     };
 };
 
-export const run = ([file]) => readInputs(file, Input).map(rhythmOf);
+export const run = (files) => readInputs(files, Input).map(rhythmOf);

@@ -7,5 +7,5 @@ import { readInputs } from "./readInputs";
 
 const Motions = v.array(v.nullable(between(0, 1)));
 
-export const run = ([file]) =>
-    readInputs(file, Motions).map((motions) => estimateStages(motions).stages);
+export const run = (files) =>
+    readInputs(files, Motions).map((motions) => estimateStages(motions).stages);

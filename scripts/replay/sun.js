@@ -11,8 +11,8 @@ const Input = v.object({ lat: latitude, lon: longitude, zone, date });
 
 const isoOrNull = (ms) => (ms === null ? null : toIso(ms));
 
-export const run = ([file]) =>
-    readInputs(file, Input).map((input) => {
+export const run = (files) =>
+    readInputs(files, Input).map((input) => {
         const { sunrise, sunset } = sunDay(input, dateToDay(input.date), input.zone);
         return { sunrise: isoOrNull(sunrise), sunset: isoOrNull(sunset) };
     });

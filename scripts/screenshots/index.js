@@ -9,6 +9,7 @@ import { LANGUAGES } from "@/utils/language/languages";
 import { SCENES } from "../../test/scenes";
 import { launchOptions } from "../../test/support/browserOptions";
 import { serveBuild } from "../../test/support/serveBuild";
+import { runCommand } from "../runCommand";
 import { SIZES, photograph, withScene } from "./camera";
 import { README_JOBS } from "./readme";
 
@@ -74,7 +75,4 @@ const main = async () => {
     stopServing();
 };
 
-main().catch((error) => {
-    console.error(error.message);
-    process.exit(1);
-});
+runCommand(main);

@@ -40,7 +40,7 @@ const SYNTHESISED = [
 /** The clips that a folder's `clips.json` lists, each with its samples. */
 export const readClips = (folder) => {
     const list = join(folder, "clips.json");
-    const entries = readInputs(list, Entry);
+    const entries = readInputs([list], Entry);
     const missing = SOUND_TYPES.find(
         (type) => !entries.some(({ label }) => label === type)
     );

@@ -5,6 +5,7 @@ import { parseArgs } from "node:util";
 import { range } from "@/utils/numbers";
 import { unpackNetwork } from "@/utils/sound/weights";
 
+import { runCommand } from "../runCommand";
 import { createChance } from "./chance";
 import { creditsPage } from "./credits";
 import { readClips, synthesiseClips } from "./dataset";
@@ -60,9 +61,4 @@ const train = () => {
     (values.validate ? crossValidate : saveClassifier)(recorded, measured);
 };
 
-try {
-    train();
-} catch (error) {
-    console.error(error.message);
-    process.exitCode = 1;
-}
+runCommand(train);
