@@ -1,3 +1,5 @@
+import { mapMethods } from "../../test/services/mapMethods";
+
 /** Keeps count of the browser's own slow calls, so that a fast clock can wait for them. */
 export const createBusy = () => {
     const running = new Set();
@@ -12,15 +14,10 @@ export const createBusy = () => {
     return {
         /** The same service, with its promises counted. */
         counting: (service) =>
-            Object.fromEntries(
-                Object.entries(service).map(([name, method]) => [
-                    name,
-                    (...args) => {
-                        const result = method(...args);
-                        return result instanceof Promise ? track(result) : result;
-                    }
-                ])
-            ),
+            mapMethods(service, (method) => (...args) => {
+                const result = method(...args);
+                return result instanceof Promise ? track(result) : result;
+            }),
         /** Waits for the calls that are running, and says whether there were any. */
         drain: async () => running.size > 0 && Boolean(await Promise.allSettled(running))
     };

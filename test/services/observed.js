@@ -1,3 +1,5 @@
+import { mapMethods } from "./mapMethods";
+
 /**
  * Lets a test watch and upset a service. Each call adds "name.method" to `calls`.
  * `fail` makes a method reject and `hold` makes it wait; both return what undoes them.
@@ -6,7 +8,7 @@ export const observed = (name, service, calls) => {
     const upsets = new Map();
 
     const wrap =
-        (method, call) =>
+        (call, method) =>
         (...args) => {
             calls.push(`${name}.${method}`);
             const upset = upsets.get(method);
@@ -14,12 +16,7 @@ export const observed = (name, service, calls) => {
         };
 
     return {
-        ...Object.fromEntries(
-            Object.entries(service).map(([key, member]) => [
-                key,
-                typeof member === "function" ? wrap(key, member) : member
-            ])
-        ),
+        ...mapMethods(service, wrap),
         fail: (
             method,
             { error = new Error("Failed on purpose"), times = Infinity } = {}

@@ -80,7 +80,6 @@ export const createScheduler = (phone, clock) => {
         labels: () => labels,
         /** Delivers a pending item now, by default the nearest. */
         fire,
-        deliverDue,
         /** Answers an item, by default the tray's newest. A closed app gets it at launch. */
         tap: (action = "open", item = phone.get().tray.at(-1)) => {
             if (!item) throw new Error("The tray is empty");

@@ -1,6 +1,5 @@
 import { MINUTE } from "@/utils/time/units";
 
-import { createListeners } from "./listeners";
 import { permissionOf } from "./phone";
 import { createSleeper } from "./sleeper";
 
@@ -8,12 +7,12 @@ const SAMPLE_MS = 200;
 
 /** Replays a simulated sleeper, who goes to bed when the watch begins. */
 export const createMotion = (phone, clock) => {
-    const watchers = createListeners();
+    const watchers = new Set();
     return {
         watch: (onSample) => {
             const began = clock.now();
             const sampleAt = createSleeper();
-            const unwatch = watchers.add(onSample);
+            watchers.add(onSample);
             const cancel = clock.every(SAMPLE_MS, () => {
                 const { placement, platform, inForeground } = phone.get();
                 if (placement === "none") return;
@@ -24,13 +23,11 @@ export const createMotion = (phone, clock) => {
             });
             return () => {
                 cancel();
-                unwatch();
+                watchers.delete(onSample);
             };
         },
 
-        isWatched: () => watchers.count() > 0,
-        /** A sample of the test's own: (x, y, z). */
-        emit: watchers.emit
+        isWatched: () => watchers.size > 0
     };
 };
 

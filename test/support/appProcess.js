@@ -1,16 +1,10 @@
+import { mapMethods } from "../services/mapMethods";
+
 const NEVER = new Promise(() => {});
 
 // What a dead call returns: it passes for an unsubscribe, and for a promise that hangs.
 const hang = () => NEVER;
 const NOTHING = Object.assign(() => {}, { then: hang, catch: hang, finally: hang });
-
-const mapFunctions = (object, change) =>
-    Object.fromEntries(
-        Object.entries(object).map(([key, member]) => [
-            key,
-            typeof member === "function" ? change(member) : member
-        ])
-    );
 
 const holdsCallbacks = (value) =>
     value?.constructor === Object &&
@@ -31,7 +25,7 @@ export const createAppProcess = ({ phone, calls, pickers, ...services }) => {
 
     const guardArgument = (value) => {
         if (typeof value === "function") return whileAlive(value);
-        return holdsCallbacks(value) ? mapFunctions(value, whileAlive) : value;
+        return holdsCallbacks(value) ? mapMethods(value, whileAlive) : value;
     };
 
     const guardCall =
@@ -45,14 +39,7 @@ export const createAppProcess = ({ phone, calls, pickers, ...services }) => {
 
     // Methods are looked up at each call, so that a test can spy on them after the start.
     const guard = (service) =>
-        Object.fromEntries(
-            Object.entries(service).map(([key, member]) => [
-                key,
-                typeof member === "function"
-                    ? guardCall((...args) => service[key](...args))
-                    : member
-            ])
-        );
+        mapMethods(service, (_, name) => guardCall((...args) => service[name](...args)));
 
     const guarded = Object.fromEntries(
         Object.entries(services).map(([name, service]) => [name, guard(service)])
