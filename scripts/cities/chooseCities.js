@@ -1,3 +1,4 @@
+import { groupBy } from "@/utils/lists";
 import { distanceKm } from "@/utils/place/distance";
 
 const TOTAL = 1050;
@@ -30,11 +31,8 @@ const NOT_A_TOWN = ["PPLX", "PPLH", "PPLCH", "PPLQ", "PPLW"];
 // Two Kentucky hamlets that carry their whole region's population, Queens, and Mestre.
 const MISFILED_IDS = [4295940, 4300488, 5133273, 3173529];
 
-const firstOfEach = (towns, field) => {
-    const firsts = new Map();
-    for (const town of towns) if (!firsts.has(town[field])) firsts.set(town[field], town);
-    return [...firsts.values()];
-};
+const firstOfEach = (towns, field) =>
+    [...groupBy(towns, (town) => town[field]).values()].map(([first]) => first);
 
 // A region's capital is better known than its size suggests.
 const renownOf = ({ population, feature }) => population * (feature === "PPLA" ? 1.5 : 1);

@@ -2,12 +2,16 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { LANGUAGES } from "@/utils/language/languages";
+
 import { chooseCities } from "./chooseCities";
 import { readGeoNames } from "./readGeoNames";
 import { searchNames } from "./searchNames";
 
 const FOLDER = join(__dirname, "../../assets/cities");
-const LANGUAGES = ["en", "es", "fr", "de", "it", "pt", "nl", "pl", "ja", "ko", "zh"];
+const BASE_LANGUAGES = Object.keys(LANGUAGES).map(
+    (code) => new Intl.Locale(code).language
+);
 
 const toRow = (city) => {
     const { name, region, country, lat, lon, zone } = city;
@@ -18,7 +22,7 @@ const toRow = (city) => {
 const countryRow = (code) => [
     code,
     Object.fromEntries(
-        LANGUAGES.map((language) => [
+        BASE_LANGUAGES.map((language) => [
             language,
             new Intl.DisplayNames(language, { type: "region" }).of(code)
         ])

@@ -1,6 +1,6 @@
 import { seededRandom } from "../../test/support/random";
 
-/** Seeded draws of the kinds that training needs. */
+/** Seeded draws of the kinds that training and simulating need. */
 export const createChance = (seed) => {
     const random = seededRandom(seed);
     const between = (low, high) => low + (high - low) * random();

@@ -1,3 +1,4 @@
+import { groupBy } from "@/utils/lists";
 import { SOUND_TYPES } from "@/utils/model/night";
 import { mean, range, sum } from "@/utils/numbers";
 import { likeliestType, scoreSound } from "@/utils/sound/classifier";
@@ -74,9 +75,7 @@ export const macroF1 = (verdicts, setting) =>
 /** The middle 95% of the scores that other draws of as many groups would give. */
 const intervalOf = (verdicts, setting) => {
     const chance = createChance(1);
-    const groups = [...new Set(verdicts.map(({ group }) => group))].map((name) =>
-        verdicts.filter(({ group }) => group === name)
-    );
+    const groups = [...groupBy(verdicts, ({ group }) => group).values()];
     const scores = Float64Array.from(range(0, RESAMPLINGS), () =>
         macroF1(
             groups.flatMap(() => chance.pick(groups)),

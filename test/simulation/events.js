@@ -104,7 +104,7 @@ export const editAndDieHalfWay = async (world) => {
 export const travel = async (world) => {
     const { app, oracle, dice } = world;
     await open(world);
-    await (dice.chance(0.5) ? close(world) : app.background());
+    await (dice.happens(0.5) ? close(world) : app.background());
     oracle.zone = dice.pick(PLACES).homeZone;
     app.phone.set({ zone: oracle.zone });
     world.tally.trips++;
@@ -115,10 +115,10 @@ export const answer = async (world) => {
     const { rig, app, oracle, judge, dice } = world;
     const waiting = judge.waiting(app.now());
     const [{ alarm, snoozes }, ...others] = waiting.flatMap(({ parts }) => parts);
-    const isSnooze = alarm && !others.length && snoozes < 3 && dice.chance(0.5);
+    const isSnooze = alarm && !others.length && snoozes < 3 && dice.happens(0.5);
 
     const latest = app.phone.get().tray.findLast(({ soundId }) => soundId);
-    if (latest?.at >= waiting.at(-1).at && dice.chance(0.6)) {
+    if (latest?.at >= waiting.at(-1).at && dice.happens(0.6)) {
         app.services.scheduler.tap(isSnooze ? "snooze" : "stop", latest);
         await rig.open();
     } else {

@@ -54,7 +54,7 @@ export const startRig = async (options, judge, dice) => {
     for (const method of ["pending", "schedule", "cancel"]) {
         const call = scheduler[method];
         scheduler[method] = async (...args) => {
-            const failure = dice.chance(rig.failRate) && dice.pick(["before", "after"]);
+            const failure = dice.happens(rig.failRate) && dice.pick(["before", "after"]);
             // A call can also take effect and still report an error.
             const result = failure === "before" ? null : await call(...args);
             if (--rig.callsToLive === 0) await app.services.vault.flush().then(rig.kill);

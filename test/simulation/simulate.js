@@ -1,4 +1,4 @@
-import { seededRandom } from "../support/random";
+import { createChance } from "../../scripts/train/chance";
 import { DAY, HOUR, MINUTE } from "./almanac";
 import { PLACES, addAlarm } from "./edits";
 import * as events from "./events";
@@ -31,49 +31,39 @@ const VISITS = [
     travel
 ];
 
-const createDice = (seed) => {
-    const random = seededRandom(seed);
-    const below = (limit) => Math.floor(random() * limit);
-    return {
-        below,
-        pick: (items) => items[below(items.length)],
-        chance: (odds) => random() < odds
-    };
-};
-
 /** Time passes, and the sleeper answers most of what rings. */
 const live = async (world, ms) => {
     const { app, dice } = world;
     const end = app.now() + ms;
     while (app.now() < end && (await events.wait(world, end - app.now(), true))) {
-        if (dice.chance(0.15)) continue;
+        if (dice.happens(0.15)) continue;
         await events.wait(world, dice.below(150_000));
-        if (dice.chance(0.2)) await dice.pick(VISITS)(world);
+        if (dice.happens(0.2)) await dice.pick(VISITS)(world);
         await events.answer(world);
-        if (dice.chance(0.2)) await dice.pick(VISITS)(world);
-        if (dice.chance(0.8)) events.close(world);
+        if (dice.happens(0.2)) await dice.pick(VISITS)(world);
+        if (dice.happens(0.8)) events.close(world);
     }
 };
 
 const step = async (world) => {
     const { app, oracle, dice } = world;
     await dice.pick(VISITS)(world);
-    if (dice.chance(0.25)) {
-        if (dice.chance(0.5)) await app.background();
+    if (dice.happens(0.25)) {
+        if (dice.happens(0.5)) await app.background();
         return live(world, dice.below(4 * HOUR));
     }
     events.close(world);
-    if (dice.chance(0.02)) return events.wait(world, (7 + dice.below(35)) * DAY);
+    if (dice.happens(0.02)) return events.wait(world, (7 + dice.below(35)) * DAY);
 
     // Races live within a minute or two of a ring, so many visits are aimed there.
     const nearRing =
         nextRing(oracle, app.now()).at - app.now() + dice.below(3 * MINUTE) - 90_000;
-    return live(world, dice.chance(0.4) && nearRing < DAY ? nearRing : dice.below(DAY));
+    return live(world, dice.happens(0.4) && nearRing < DAY ? nearRing : dice.below(DAY));
 };
 
 /** One seeded life of `days` days. Resolves to `{ faults, tally }`. */
 export const simulate = async (seed, days) => {
-    const dice = createDice(seed);
+    const dice = createChance(seed);
     const home = PLACES[seed % PLACES.length];
     const platform = seed % 3 ? "ios" : "android";
     const judge = createJudge();

@@ -51,6 +51,7 @@ export function* measureFrames(samples) {
  * sound's length and liveliness: one steady second may be a snore, but five are not.
  */
 export function* toInput(frames) {
+    // Without a JIT, an import is looked up anew at each turn of a loop.
     const bandCount = BAND_COUNT;
     const count = frames.length / FRAME_FEATURES;
     const input = new Float32Array(count * INPUT_FEATURES);
