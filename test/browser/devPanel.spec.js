@@ -31,6 +31,17 @@ test("the panel sets the time, zone, permissions and plan, and a reload keeps th
     expect(await app.state("entitlement")).toMatchObject({ premium: true });
 });
 
+test("clearing the site's data gives a new phone", async ({ app, page }) => {
+    await app.open({ premium: true });
+    await page.evaluate(() => localStorage.clear());
+    await app.reload();
+    expect((await app.phone()).purchase).toBeNull();
+
+    await app.setPremium(true);
+    await app.reload();
+    expect((await app.phone()).purchase).not.toBeNull();
+});
+
 for (const width of [320, 1280]) {
     test(`the open panel leaves the app uncovered at ${width} points`, async ({
         app,
