@@ -6,7 +6,7 @@ import { toMs } from "@/utils/time/units";
 import { localDay } from "@/utils/time/zone";
 
 import { UNREADABLE_LETTER } from "../fileText";
-import { eachInSlices } from "../slices";
+import { inSlices } from "../slices";
 import { COLUMNS } from "./eastsillColumns";
 
 // An apostrophe in front keeps such a cell text. One that the user typed gets another, so
@@ -14,28 +14,31 @@ import { COLUMNS } from "./eastsillColumns";
 const FORMULA = /^'*[=+\-@＝＋－＠]/;
 // Without it, Excel reads the file in a legacy code page.
 const BYTE_ORDER_MARK = "\uFEFF";
+const ROWS_PER_SLICE = 25;
 
-const toLine = (cells) => `${Papa.unparse([cells], { escapeFormulae: FORMULA })}\r\n`;
+const toLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
 
 const unguard = (cell) => (FORMULA.test(cell) ? cell.replace(/^'/, "") : cell);
 
 const toCells = (night) => {
-    const values = {
-        ...night,
-        date: dayToDate(localDay(toMs(night.end), night.zone)),
-        asleepMin: night.summary.asleepMin ?? night.reportedAsleepMin,
-        stageMinutes: night.summary.stageMinutes
+    const { summary, sounds, zone } = night;
+    const groups = { summary, sounds, stageMinutes: summary.stageMinutes };
+    const derived = {
+        date: dayToDate(localDay(toMs(night.end), zone)),
+        asleepMin: summary.asleepMin ?? night.reportedAsleepMin
     };
     return COLUMNS.map(({ group, field, write }) => {
-        const value = (group ? values[group] : values)?.[field] ?? null;
-        return value === null ? "" : write(value, night.zone);
+        const value =
+            (group ? groups[group]?.[field] : (night[field] ?? derived[field])) ?? null;
+        return value === null ? null : write(value, zone);
     });
 };
 
 /** The nights as a spreadsheet, a row each. */
 export const writeCsv = async (nights, onProgress) => {
-    const lines = [BYTE_ORDER_MARK, toLine(COLUMNS.map(({ title }) => title))];
-    await eachInSlices(nights, (night) => lines.push(toLine(toCells(night))), onProgress);
+    const lines = [BYTE_ORDER_MARK, toLines([COLUMNS.map(({ title }) => title)])];
+    const write = (from, to) => lines.push(toLines(nights.slice(from, to).map(toCells)));
+    await inSlices(nights.length, ROWS_PER_SLICE, write, onProgress);
     // A letter that is already lost would get its row refused on the way back in.
     return strToU8(lines.join("").replaceAll(UNREADABLE_LETTER, "?"));
 };

@@ -7,6 +7,11 @@ import { readNumber } from "../cells";
 import { splitLine } from "../csvRows";
 import { readStamp, wallMs } from "../stamps";
 
+// A row has up to eight times, and a history only a few offsets.
+const offsets = {};
+const offsetText = (offsetMin) =>
+    (offsets[offsetMin] ??= fixedZone(offsetMin).replace("UTC", ""));
+
 // How a value is written to a cell and read back. The Night schema judges what is read.
 const text = { write: (value) => value, read: (cell) => cell };
 const word = { ...text, read: (cell) => cell.toLowerCase() };
@@ -24,7 +29,7 @@ const time = {
     write: (iso, zone) => {
         const offsetMin = Math.round(offsetAt(toMs(iso), zone) / MINUTE);
         const local = toIso(toMs(iso) + offsetMin * MINUTE).slice(0, 19);
-        return `${local.replace("T", " ")} ${fixedZone(offsetMin).replace("UTC", "")}`;
+        return `${local.replace("T", " ")} ${offsetText(offsetMin)}`;
     },
     read: (cell) => {
         const stamp = readStamp(cell);
