@@ -3,14 +3,16 @@ import { router } from "expo-router";
 import { readDevice } from "@/state/actions/deviceActions";
 import { entitlementChanged } from "@/state/actions/entitlementActions";
 import { commitData } from "@/state/actions/nightActions";
-import { selectNight } from "@/state/selectors/nightSelectors";
+import { selectNights } from "@/state/selectors/nightSelectors";
 import { selectPlace } from "@/state/selectors/settingsSelectors";
+import { clipsKey } from "@/state/storage/keys";
 import { finishNight } from "@/utils/sleep/finishNight";
 
 import { entitlementFor } from "../test/services/billing";
 import { LONDON, purchaseFor } from "../test/support/seed";
-import { addSampleClips, sampleEvents } from "./sampleClips";
+import { addSampleClips } from "./sampleClips";
 import { makeSampleNights } from "./sampleNights";
+import { sampleEvents, sampleSoundLog } from "./sampleSounds";
 
 // On a phone these change in the system's settings, so the user leaves the app and returns.
 const SYSTEM_SETTINGS = ["zone", "permissions", "languageTags", "hour12", "firstWeekday"];
@@ -64,14 +66,24 @@ export const createControls = (phone, { clock, scheduler }) => {
         /** Takes `{ night, epochs }` records, or a night's fields from `{ start, end }` up. */
         addNights: (nights) => dispatch(commitData({ records: nights.map(asRecord) })),
         addClips: (nightId, events) => addSampleClips(controls, nightId, events),
-        /** The newest of them gets clips. */
+        /** Adds those that are not there yet. The newest of them all gets clips. */
         loadSampleNights: async (count) => {
             const setting = { now: clock.now(), zone: phone.get().zone, place: place() };
-            const records = makeSampleNights({ count, ...setting });
-            const [{ night }] = records;
-            const isNew = !selectNight(controls.store.getState(), night.id);
+            const samples = makeSampleNights({ count, ...setting });
+            const newest = samples[0].night;
+            const known = new Set(
+                selectNights(controls.store.getState()).map(({ id }) => id)
+            );
+            const records = samples.filter(({ night }) => !known.has(night.id));
+
+            await controls.services.vault.commit(() =>
+                records
+                    .filter(({ night }) => night.sounds)
+                    .map(({ night }) => [clipsKey(night.id), sampleSoundLog(night)])
+            );
             await controls.addNights(records);
-            if (isNew) await controls.addClips(night.id, sampleEvents(night));
+            if (!known.has(newest.id))
+                await controls.addClips(newest.id, sampleEvents(newest));
         }
     };
     return controls;

@@ -3,7 +3,6 @@ import { renderClip } from "@/utils/sound/clipAudio";
 import { finish } from "@/utils/sound/jobs";
 import { ANALYSIS_RATE } from "@/utils/sound/spectrum";
 import { toInt16 } from "@/utils/sound/wav";
-import { SECOND, toMs } from "@/utils/time/units";
 
 import { hiss, recording, repeated, snore, speech } from "../test/support/sounds";
 
@@ -14,22 +13,6 @@ const SOUNDS = {
     talk: () => speech(4),
     noise: () => repeated(hiss(0.3), 3, 0.7)
 };
-
-// How far into the night each episode begins.
-const EPISODES = { snore: [0.12, 0.38, 0.74], talk: [0.57], noise: [0.9] };
-
-/** Invented `{ type, start, end }` events that add up to a night's totals. */
-export const sampleEvents = ({ start, end, sounds }) =>
-    Object.entries(EPISODES)
-        .flatMap(([type, shares]) =>
-            shares.map((share) => {
-                const at = Math.round(toMs(start) + share * (toMs(end) - toMs(start)));
-                const length = (sounds[`${type}Sec`] * SECOND) / shares.length;
-                return { type, start: at, end: at + length };
-            })
-        )
-        .filter((event) => event.end > event.start)
-        .sort((a, b) => a.start - b.start);
 
 /** Gives a night a mark and a synthesised clip for each event. */
 export const addSampleClips = (app, nightId, events) => {

@@ -99,7 +99,7 @@ test("the timeline marks events, and the trend compares tagged nights", async ({
     );
 
     await tap(page, "Back");
-    await page.getByTestId("night-row").first().click();
+    await page.getByTestId("night-row").nth(1).click();
     await expect(page.getByTestId("snore-marks")).toHaveAttribute("d", /^(M[^M]+){3}$/);
 });
 
