@@ -1,4 +1,5 @@
 import { expect, test } from "../support/browser";
+import { ringsOf } from "../support/browserReads";
 import { LONDON } from "../support/seed";
 import { tap } from "../support/taps";
 
@@ -9,10 +10,7 @@ const SUNRISE_ON = { ...LONDON, sunriseEnabled: true };
 const sunriseSwitch = (page) => page.getByRole("switch", { name: "Sunrise alarm" });
 
 const rings = async (app) =>
-    (await app.pending())
-        .filter(({ payload }) => payload.kind === "ring")
-        .map(({ at }) => new Date(at).toISOString().slice(0, 16))
-        .sort();
+    (await ringsOf(app)).map(({ at }) => new Date(at).toISOString().slice(0, 16));
 const expectFirstRing = (app, utc) =>
     expect.poll(async () => (await rings(app))[0]).toBe(utc);
 

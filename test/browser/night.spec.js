@@ -1,6 +1,7 @@
 import { MINUTE } from "@/utils/time/units";
 
 import { expect, test } from "../support/browser";
+import { nightsOf } from "../support/browserReads";
 import { LONDON } from "../support/seed";
 
 const EVENING = { speed: 0, settings: LONDON, alarms: [{ hour: 6, label: "Work" }] };
@@ -8,7 +9,6 @@ const EVENING = { speed: 0, settings: LONDON, alarms: [{ hour: 6, label: "Work" 
 const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
 const shown = (page, text) =>
     expect(page.getByText(text).filter({ visible: true })).toBeVisible();
-const nightsOf = async (app) => Object.values((await app.state("nights")).months).flat();
 
 const stopTracking = async (page) => {
     await press(page, "Stop tracking");

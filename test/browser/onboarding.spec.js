@@ -1,4 +1,5 @@
 import { expect, test } from "../support/browser";
+import { ringsOf } from "../support/browserReads";
 import { LONDON } from "../support/seed";
 import { tap } from "../support/taps";
 
@@ -8,24 +9,22 @@ const NEW_USER = {
     permissions: { location: "undetermined", notifications: "undetermined" }
 };
 
-const firstRing = async (app) =>
-    (await app.pending())
-        .filter(({ payload }) => payload.kind === "ring")
-        .sort((a, b) => a.at - b.at)[0];
+const FIVE_TAPS = [
+    "Continue",
+    "Use my location",
+    "Continue",
+    "Allow notifications",
+    "Close"
+];
+
+const firstRing = async (app) => (await ringsOf(app))[0];
 
 test("a new user has an armed alarm after five taps and two system prompts", async ({
     app,
     page
 }) => {
     await app.open(NEW_USER);
-    await tap(
-        page,
-        "Continue",
-        "Use my location",
-        "Continue",
-        "Allow notifications",
-        "Close"
-    );
+    await tap(page, ...FIVE_TAPS);
 
     await expect(page.getByTestId("sunrise-card")).toContainText("04:43");
     await expect
@@ -88,14 +87,7 @@ test("refused notifications leave a banner that leads to Settings", async ({
     page
 }) => {
     await app.open({ ...NEW_USER, permissions: { notifications: "refusing" } });
-    await tap(
-        page,
-        "Continue",
-        "Use my location",
-        "Continue",
-        "Allow notifications",
-        "Close"
-    );
+    await tap(page, ...FIVE_TAPS);
     const banner = page.getByRole("button", {
         name: /alarms cannot ring.*Open Settings/
     });

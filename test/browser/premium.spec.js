@@ -1,5 +1,6 @@
 import { LIFETIME } from "../services/billing";
 import { expect, test } from "../support/browser";
+import { nightsOf } from "../support/browserReads";
 import { LONDON } from "../support/seed";
 import { openTab, tap } from "../support/taps";
 
@@ -70,7 +71,7 @@ test("the paywall shows price, trial and renewal, and survives a bad store", asy
 test("a link does not get a free user past a lock", async ({ app, page }) => {
     await app.open({ settings: LONDON, nights: 30, path: "/sleep" });
     await expect(page.getByTestId("night-row")).toHaveCount(3);
-    const [newest, , , fourth] = (await app.state("nights")).months["2027-01"];
+    const [newest, , , fourth] = await nightsOf(app);
     const unlock = page.getByRole("button", { name: "Unlock with Premium" }).first();
 
     for (const path of [

@@ -1,7 +1,8 @@
+import { MINUTE } from "@/utils/time/units";
+
+import { WORK } from "../scenes/people";
 import { expect, test } from "../support/browser";
 
-const MINUTE = 60_000;
-const WORK = { hour: 7, label: "Work", repeatDays: [1, 2, 3, 4, 5] };
 const MORNING = { now: "2027-01-12T06:58:00Z", speed: 0, alarms: [WORK] };
 
 const ringOn = (page) => {

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/browser";
+import { nightsOf } from "../support/browserReads";
 import { LONDON } from "../support/seed";
 import { tap } from "../support/taps";
 
@@ -68,7 +69,7 @@ test("scrubbing the timeline reads out the minute under the finger", async ({
     page
 }) => {
     await app.open({ ...SLEEP_TAB, nights: 2 });
-    const [{ start, end }] = (await app.state("nights")).months["2027-01"];
+    const [{ start, end }] = await nightsOf(app);
     await page.getByTestId("night-row").first().click();
     const scrubber = page.getByRole("slider", { name: "Through the night" });
     const reads = (ms) =>
@@ -95,5 +96,5 @@ test("a free user can delete the nights past the last three", async ({ app, page
     await tap(page, "Delete");
     await tap(page.getByRole("dialog"), "Delete");
     await expect(page.getByText("older nights")).toHaveCount(0);
-    expect(Object.values((await app.state("nights")).months).flat()).toHaveLength(3);
+    expect(await nightsOf(app)).toHaveLength(3);
 });

@@ -3,14 +3,13 @@ import { deleteNights, saveNight } from "@/state/actions/nightActions";
 import { settingsChanged } from "@/state/actions/settingsActions";
 import { selectTonightsBedtime } from "@/state/selectors/bedtimeSelectors";
 import { bedtimeLeadMin } from "@/utils/energy/bedtime";
-import { EVERY_DAY } from "@/utils/time/calendar";
 import { HOUR, toIso } from "@/utils/time/units";
 
+import { daily } from "../../support/alarms";
 import { LONDON } from "../../support/seed";
 import { sleepOn } from "../../support/sleeps";
 import { startTestApp } from "../../support/testApp";
 
-const daily = (hour, minute = 0) => ({ hour, minute, repeatDays: EVERY_DAY });
 const startAt = (time, alarms = [daily(7)]) =>
     startTestApp({ now: `${time}:00Z`, alarms });
 

@@ -8,6 +8,7 @@ import {
 } from "@/state/selectors/premiumSelectors";
 import { PREMIUM_FEATURES, freeNights, isPremium } from "@/utils/premium/access";
 
+import { timesOf } from "../../support/alarms";
 import { sleepOn, sleepsFrom } from "../../support/sleeps";
 import { startTestApp } from "../../support/testApp";
 
@@ -85,9 +86,7 @@ test("when Premium lapses every alarm still rings and every night is kept", asyn
     await app.advanceTo("2027-01-12T12:02Z");
     expect(allowed()).toEqual([]);
     await app.reopen();
-    expect(app.pending().filter(({ payload }) => payload.kind === "ring")).toHaveLength(
-        3
-    );
+    expect(timesOf(app.pending())).toHaveLength(3);
     expect(selectNights(app.state())).toHaveLength(5);
     expect(selectVisibleNights(app.state())).toHaveLength(3);
 });
