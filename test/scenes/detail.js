@@ -1,11 +1,11 @@
+import { nightsOf } from "../support/browserReads";
 import { member, sleeper } from "./people";
 import { scene } from "./scene";
 import { fill, press, refuseReads, reload } from "./steps";
 
 /** Opens a night by its position from the newest. Among the samples, the odd ones are fixed. */
 const open = (position) => async (app) => {
-    const nights = Object.values((await app.state("nights")).months).flat();
-    nights.sort((a, b) => b.start.localeCompare(a.start));
+    const nights = await nightsOf(app);
     await app.go(`/sleep/${nights[position].id}`);
 };
 
@@ -21,11 +21,13 @@ const IMPORTED = {
 };
 const CUT_SHORT = { ...SPAN, endedBy: "killed", lowBatteryAt: "2027-01-10T04:00:00Z" };
 
+const scrub = ({ page }) => page.getByRole("slider").click();
 const edit = press("sleep.editor.edit");
 const save = press("common.actions.save");
 
 export const detail = {
     full: scene("sounds.clips.hint", member(1), open(0)),
+    scrubbed: scene("sleep.timeline.stagedReading", member(2), open(1), scrub),
     locked: scene("common.premium.unlock", sleeper({}, { nights: 1 }), open(0)),
     nap: scene("sleep.marks.nap", member(6), open(5)),
     gap: scene("sleep.timeline.gap", member(8), open(7)),

@@ -10,6 +10,17 @@ const ring = advance(MINUTE);
 const snooze = [press("ring.snooze"), advance(5 * MINUTE)];
 const LONG = { ...WORK, label: LONG_LABEL };
 
+// Only the full ringing screen words this key, so only that fails to draw.
+const breakFace = ({ page }) =>
+    page.evaluate(() => {
+        const { i18n } = window.eastsill.services;
+        const { t } = i18n;
+        i18n.t = (key, ...rest) => {
+            if (key === "ring.snoozesLeft") throw new Error("Failed on purpose");
+            return t(key, ...rest);
+        };
+    });
+
 export const ringing = {
     first: scene("ring.snooze", due(WORK), ring),
     "sleep-on": scene("ring.sleepOn", due(LONG, WORK), press("night.goToBed"), ring),
@@ -21,6 +32,7 @@ export const ringing = {
         ...snooze,
         ...snooze
     ),
+    plain: scene("ring.snooze", due(WORK), breakFace, ring),
     test: scene(
         "ring.notification.test",
         sleeper(),
