@@ -9,7 +9,15 @@ import CountRow from "./CountRow";
 import NightsRow from "./NightsRow";
 import RefusedList from "./RefusedList";
 
-const ImportSheet = ({ source, nights, duplicates, refused, shortened, onClose }) => {
+const ImportSheet = ({
+    source,
+    nights,
+    duplicates,
+    refused,
+    shortened,
+    stripped,
+    onClose
+}) => {
     const { t } = useTranslation();
     const title = nights.length
         ? t("transfer.result.title", { source })
@@ -35,6 +43,9 @@ const ImportSheet = ({ source, nights, duplicates, refused, shortened, onClose }
             {refused.length > 0 && <RefusedList refused={refused} />}
             {shortened > 0 && (
                 <Notice body={t("transfer.result.shortened", { count: shortened })} />
+            )}
+            {stripped > 0 && (
+                <Notice body={t("transfer.result.stripped", { amount: stripped })} />
             )}
             {nights.length > 0 && (
                 <Button

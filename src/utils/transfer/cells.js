@@ -3,9 +3,18 @@ import { HOUR, MINUTE } from "@/utils/time/units";
 const GROUPED = /^-?\d{1,3}([.,])\d{3}(?:(?:\1\d{3})+|(?:\1\d{3})*(?!\1)[.,]\d+)$/;
 const PLAIN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
+/** Arabic, Persian and full-width digits as 0–9. Apps write those of the phone's language. */
+export const plainDigits = (cell) =>
+    cell.replace(
+        /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g,
+        (digit) => digit.charCodeAt(0) % 16
+    );
+
 /** A number with either decimal mark, grouped or not. Null for anything else. */
 export const readNumber = (cell) => {
-    const text = cell.replace(/[\s'’]/g, "").replace(/^−|^\((.*)\)$/, "-$1");
+    const text = plainDigits(cell)
+        .replace(/[\s'’]/g, "")
+        .replace(/^−|^\((.*)\)$/, "-$1");
     const [, groupMark] = GROUPED.exec(text) ?? [];
     const plain = (groupMark ? text.split(groupMark).join("") : text).replace(",", ".");
     return PLAIN.test(plain) ? Number(plain) : null;

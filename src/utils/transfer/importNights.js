@@ -28,7 +28,14 @@ export const importNights = async (text, phone, onProgress) => {
     const order = settleDateOrder(records);
     const stored = indexNights(phone.nights);
     const added = indexNights([]);
-    const result = { source, nights: [], duplicates: 0, shortened: 0, refused };
+    const result = {
+        source,
+        nights: [],
+        duplicates: 0,
+        shortened: 0,
+        stripped: 0,
+        refused
+    };
 
     const take = (record) => {
         const span = spanOf(record, order, phone.zone);
@@ -47,10 +54,15 @@ export const importNights = async (text, phone, onProgress) => {
             throw new Refusal("crowded", { limit: SLEEPS_A_DAY_MAX });
         }
 
-        const { night, isShortened } = recordToNight(record, { id, span }, phone);
+        const { night, isShortened, isStripped } = recordToNight(
+            record,
+            { id, span },
+            phone
+        );
         added.add(night);
         result.nights.push(night);
         if (isShortened) result.shortened++;
+        if (isStripped) result.stripped++;
     };
 
     await eachInSlices(

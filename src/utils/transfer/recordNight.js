@@ -1,13 +1,11 @@
-import * as v from "valibot";
-
-import { alignmentOf } from "@/utils/energy/scores";
-import { NOTE_MAX, Night, TAG_MAX } from "@/utils/model/night";
+import { NOTE_MAX, TAG_MAX } from "@/utils/model/night";
 import { finishNight } from "@/utils/sleep/finishNight";
 import { offeredTags } from "@/utils/sleep/tags";
 import { DAY, MINUTE, SECOND, toIso } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";
 
 import { UNREADABLE_LETTER } from "./fileText";
+import { withOwnFields } from "./ownFields";
 import { Refusal, quoted } from "./refusal";
 
 const TAGS_MAX = 50;
@@ -54,22 +52,7 @@ const measuresOf = ({ asleepMin = null, awakeMin, snoreSec = null }, { start, en
     };
 };
 
-/** Eastsill's own figures come back as exported, unless the times were edited since. */
-const withOwnFields = (night, { summary, ...fields }) => {
-    // A row moved as a whole keeps its length, but no longer gives its own alignment.
-    const alignment = alignmentOf({ ...fields, start: night.start, end: night.end });
-    const isMoved = Math.abs(alignment?.score - summary.alignment) > 1;
-    const isIntact =
-        !isMoved && Math.abs(summary.durationMin - night.summary.durationMin) <= 1;
-    const own = isIntact
-        ? { ...fields, summary: { ...night.summary, ...summary } }
-        : { kind: fields.kind };
-    const result = v.safeParse(Night, { ...night, ...own });
-    if (result.success) return result.output;
-    throw new Refusal("badValue", quoted(String(result.issues[0].input ?? "")));
-};
-
-/** A record as `{ night, isShortened }`. Other apps' nights get no stages. */
+/** A record as `{ night, isShortened, isStripped }`. Other apps' nights get no stages. */
 export const recordToNight = (record, { id, span }, phone) => {
     checkLetters(record);
     const { note, tags } = wordsOf(record);
@@ -86,7 +69,7 @@ export const recordToNight = (record, { id, span }, phone) => {
         ...measuresOf(record, span)
     });
     return {
-        night: record.own ? withOwnFields(night, record.own) : night,
+        ...(record.own ? withOwnFields(night, record.own) : { night }),
         isShortened: note.length > NOTE_MAX
     };
 };

@@ -1,6 +1,6 @@
 import { DAY, DAY_MIN, MINUTE } from "@/utils/time/units";
 
-import { readNumber } from "./cells";
+import { plainDigits, readNumber } from "./cells";
 import { Refusal, quoted } from "./refusal";
 
 // A stamp is what a cell says of a moment: `{ ms }`, or a clock reading
@@ -78,7 +78,9 @@ const fromNumber = (number) => {
 /** Reads a date and time as apps and spreadsheets spell them, or throws a Refusal. */
 export const readStamp = (cell) => {
     if (/^[-–—]?$/.test(cell)) throw new Refusal("missingTime");
-    const text = cell.slice(0, STAMP_MAX_CHARS).toLowerCase().replace(/\s+/g, " ");
+    const text = plainDigits(cell.slice(0, STAMP_MAX_CHARS))
+        .toLowerCase()
+        .replace(/\s+/g, " ");
     if (ROUNDED.test(text)) throw new Refusal("roundedTime", quoted(cell));
     const clock = CLOCK.exec(text);
     const stamp = clock ? fromClock(clock) : fromNumber(readNumber(text));

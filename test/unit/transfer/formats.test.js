@@ -180,6 +180,19 @@ describe("Plees Tracker", () => {
         ]);
     });
 
+    test.each([
+        ["first", "sid,start,stop", "1,1772579700000,1772604300000"],
+        [
+            "newest, readable and compact",
+            "sid,start,stop,length,rating,comment,wakes,health_connect_id,health_connect_version",
+            "1,2026-03-03 23:15,2026-03-04 06:05,6:50,0,,2,,0"
+        ]
+    ])("its %s columns", async (_, ...lines) => {
+        expect(spans(await importFile(lines.join("\r\n")))).toEqual([
+            "2026-03-03T23:15/2026-03-04T06:05"
+        ]);
+    });
+
     test("times that a spreadsheet rounded are refused, not guessed", async () => {
         const result = await importFile(
             "sid,start,stop,rating\n1,1.768E+12,1.76803E+12,3"

@@ -17,6 +17,7 @@ test.each([
     ["26-02-03 23:15:00", "26-02-04 07:05:00"],
     ["03-02-26 23:15", "04-02-26 07:05"],
     ["3-Feb-26 23:15", "Wednesday, February 4, 2026 at 7:05 am"],
+    ["٢٠٢٦-٠٢-٠٣ ٢٣:١٥", "２０２６-０２-０４ ０７:０５"],
     ["46056.96875", "46057,2951388889"]
 ])("dates spelled %s and %s", async (...row) => {
     expect(spans(await importFile(sleepCycleFile(row)))).toEqual(NIGHT);

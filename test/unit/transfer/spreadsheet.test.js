@@ -8,7 +8,7 @@ import { finishNight } from "@/utils/sleep/finishNight";
 import { writeCsv } from "@/utils/transfer/formats/eastsill";
 import { COLUMNS } from "@/utils/transfer/formats/eastsillColumns";
 
-import { anyRecords, importFile, reasons, unwatched } from "./support";
+import { anyRecords, importFile, unwatched } from "./support";
 
 const nightWith = (fields) =>
     finishNight({
@@ -92,11 +92,24 @@ test("a note that was stored garbled does not cost its night", async () => {
     expect((await importFile(file)).nights).toMatchObject([{ note: "Caf?" }]);
 });
 
-test("times edited in the spreadsheet are scored afresh", async () => {
-    const file = (await exported(nightWith())).replace("07:40:00", "05:40:00");
-    const [{ summary }] = (await importFile(file)).nights;
-    expect(summary.durationMin).toBe(330);
-    expect(summary.recovery).toBeLessThan(nightWith().summary.recovery);
+test("times edited in the spreadsheet are scored afresh, and the result says so", async () => {
+    const night = nightWith({ reportedAsleepMin: 420 });
+    const file = (await exported(night)).replace("07:40:00", "05:40:00");
+    expect(await importFile(file)).toMatchObject({
+        nights: [
+            { reportedAsleepMin: null, summary: { durationMin: 330, recovery: 69 } }
+        ],
+        stripped: 1
+    });
+});
+
+test("a row keeps its figures when its time in bed is left out", async () => {
+    const night = nightWith({ reportedAsleepMin: 420 });
+    const file = (await exported(night)).replace(",450,", ",,");
+    expect(await importFile(file)).toMatchObject({
+        nights: [{ reportedAsleepMin: 420, summary: night.summary }],
+        stripped: 0
+    });
 });
 
 test("a row moved as a whole is scored afresh", async () => {
@@ -108,7 +121,18 @@ test("a row moved as a whole is scored afresh", async () => {
     expect(summary.alignment ?? 0).toBe(0);
 });
 
-test("a value that cannot be is refused with its line", async () => {
-    const file = (await exported(nightWith())).replace("manual", "dreamt");
-    expect(reasons(await importFile(file))).toEqual([[2, "badValue"]]);
+test.each([
+    ["manual", "dreamt", "badValue", "Source"],
+    ["450", "#REF!", "badValue", "Time in bed (min)"],
+    ["420", "7 h", "badValue", "Time asleep (min)"],
+    ["600", "", "missingValue", "Snoring (s)"]
+])("%s changed to %j is refused with its column", async (was, value, code, column) => {
+    const night = nightWith({
+        reportedAsleepMin: 420,
+        sounds: { snoreSec: 600, talkSec: 5 }
+    });
+    const file = (await exported(night)).replace(`,${was},`, `,${value},`);
+    expect((await importFile(file)).refused).toEqual([
+        { line: 2, code, details: { column, value } }
+    ]);
 });
