@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import { expect, test } from "../support/browser";
+import { nightsOf } from "../support/browserReads";
 import { sleepAsAndroidExport } from "../support/exportFiles";
 import { LONDON } from "../support/seed";
 import { openTab, tap } from "../support/taps";
@@ -153,7 +154,7 @@ test("a long import shows progress and can be cancelled", async ({ app, page }) 
     await choose(page, "Choose a file", sleepAsAndroidExport({ count: 5, ...phone }));
     await tap(page, "See your nights");
     await expect(page.getByTestId("night-row")).toHaveCount(3);
-    expect(Object.values((await app.state("nights")).months).flat()).toHaveLength(5);
+    expect(await nightsOf(app)).toHaveLength(5);
 });
 
 test("a backup from a newer version is refused by name", async ({ app, page }) => {

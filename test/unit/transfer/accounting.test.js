@@ -8,13 +8,10 @@ import { exclusionOf } from "@/utils/sleep/sleepDays";
 import { DAY, MINUTE } from "@/utils/time/units";
 import { wordRefusal } from "@/utils/transfer/refusal";
 
-import { NOW, importFile, reasons, sleepCycleFile } from "./support";
+import { NOW, importFile, pleesFile, reasons, sleepCycleFile } from "./support";
 
 const NIGHT = ["2026-02-03 23:15:48", "2026-02-04 07:05:12"];
 const LAST_WEEK = NOW - 7.5 * DAY;
-
-const pleesFile = (rows) =>
-    ["sid,start,stop,comment", ...rows.map((row, sid) => [sid, ...row])].join("\n");
 
 test("each record is added, already there, or refused with its line and reason", async () => {
     const result = await importFile(

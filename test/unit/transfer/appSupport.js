@@ -3,6 +3,11 @@ import { openFile, restoreBackup, shareBackup } from "@/state/actions/transferAc
 import { selectNights } from "@/state/selectors/nightSelectors";
 import { epochsKey } from "@/state/storage/keys";
 
+import { startTestApp } from "../../support/testApp";
+import { NOW } from "./support";
+
+export const newPhone = (options) => startTestApp({ now: NOW, ...options });
+
 export const backUp = async (app) => {
     await app.dispatch(shareBackup());
     return app.services.documents.shared.at(-1).bytes;

@@ -13,11 +13,8 @@ import { HOUR, toMs } from "@/utils/time/units";
 
 import { makeSampleNights } from "../../../dev/sampleNights";
 import { LONDON } from "../../support/seed";
-import { startTestApp } from "../../support/testApp";
-import { backUp, belongingsOf, open, restore } from "./appSupport";
+import { backUp, belongingsOf, newPhone, open, restore } from "./appSupport";
 import { NOW, anyRecords } from "./support";
-
-const newPhone = (options) => startTestApp({ now: NOW, ...options });
 
 const oldPhone = async (count = 5) => {
     const app = await newPhone({

@@ -1,17 +1,11 @@
 import { strToU8, zipSync } from "fflate";
 
 import { sleepAsAndroidExport } from "../../support/exportFiles";
-import { NOW, importFile } from "./support";
+import { NOW, importFile, pleesFile } from "./support";
 
 const csv = strToU8(
     sleepAsAndroidExport({ count: 120, now: NOW, zone: "Europe/London" })
 );
-
-const refusalOf = (file) =>
-    importFile(file).then(
-        () => null,
-        (error) => error.code
-    );
 
 /** A zip whose table of contents gives its one file another unpacked size. */
 const zipClaiming = (size) => {
@@ -46,9 +40,9 @@ test("notes of many lines and wide characters survive the cuts between slices", 
     const note = "寝た, 😴\n".repeat(300).trim();
     const rows = Array.from({ length: 60 }, (_, n) => {
         const start = NOW - (n + 1) * 86_400_000;
-        return `${n},${start},${start + 25_000_000},"${note}"`;
+        return [start, start + 25_000_000, `"${note}"`];
     });
-    const { nights } = await importFile(["sid,start,stop,comment", ...rows].join("\r\n"));
+    const { nights } = await importFile(pleesFile(rows));
     expect(nights.map((night) => night.note)).toEqual(rows.map(() => note));
 });
 
@@ -64,5 +58,5 @@ test.each([
     ["unknownFormat", "another table", () => "Start,End,Project\n2026-01-01 9:00,,x"],
     ["unknownFormat", "a picture", () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0, 0xff)]
 ])("%s: a file that is %s", async (code, _, make) => {
-    expect(await refusalOf(make())).toBe(code);
+    await expect(importFile(make())).rejects.toMatchObject({ code });
 });

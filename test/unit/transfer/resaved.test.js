@@ -3,7 +3,14 @@ import moment from "moment-timezone";
 
 import { DAY, MINUTE, toIso } from "@/utils/time/units";
 
-import { anyZone, importFile, reasons, sleepCycleFile, spans } from "./support";
+import {
+    anyZone,
+    importFile,
+    pleesFile,
+    reasons,
+    sleepCycleFile,
+    spans
+} from "./support";
 
 const NIGHT = ["2026-02-03T23:15/2026-02-04T07:05"];
 
@@ -139,8 +146,7 @@ describe("a file that is not UTF-8", () => {
     });
 
     test("quotes the garbled word of a note", async () => {
-        const file =
-            "sid,start,stop,comment\n1,1772579700000,1772604300000,Sehr müde heute";
+        const file = pleesFile([[1772579700000, 1772604300000, "Sehr müde heute"]]);
         expect((await importFile(windows1252(file))).refused).toEqual([
             { line: 2, code: "notUtf8", details: { value: "m\uFFFDde" } }
         ]);

@@ -3,11 +3,10 @@ import { dateToDay } from "@/utils/time/calendar";
 import { DAY, HOUR } from "@/utils/time/units";
 
 import { LONDON } from "../../support/seed";
-import { startTestApp } from "../../support/testApp";
-import { backUp, restore } from "./appSupport";
+import { backUp, newPhone, restore } from "./appSupport";
 import { NOW } from "./support";
 
-const backupOf = async (options) => backUp(await startTestApp({ now: NOW, ...options }));
+const backupOf = async (options) => backUp(await newPhone(options));
 
 describe("one-offs", () => {
     const oneOffs = {
@@ -16,7 +15,7 @@ describe("one-offs", () => {
     };
 
     test("come back switched off once their morning has passed", async () => {
-        const app = await startTestApp({ now: NOW + 9 * DAY });
+        const app = await newPhone({ now: NOW + 9 * DAY });
         const preview = await restore(app, await backupOf(oneOffs));
         expect(preview.lapsedAlarms).toBe(2);
         expect(app.state().alarms).toMatchObject([{ hour: 5, enabled: false }]);
@@ -25,7 +24,7 @@ describe("one-offs", () => {
     });
 
     test("still ring if it has not", async () => {
-        const app = await startTestApp({ now: NOW + 10 * HOUR });
+        const app = await newPhone({ now: NOW + 10 * HOUR });
         expect((await restore(app, await backupOf(oneOffs))).lapsedAlarms).toBe(0);
         expect(app.pending().map(({ at }) => at)).toContain(
             Date.parse("2027-06-22T04:00Z")
@@ -42,8 +41,7 @@ test("the phone's own alarms win, and one set up again by hand is not doubled", 
             { id: "new", hour: 9 }
         ]
     });
-    const app = await startTestApp({
-        now: NOW,
+    const app = await newPhone({
         alarms: [
             { id: "again", ...work, repeatDays: [2, 1] },
             { id: "gym", hour: 7 }
@@ -63,7 +61,7 @@ test("an own track is kept where the phone has it, and else gives way to the def
     const settings = { sunriseSoundId: "song" };
     const file = await backupOf({ stored, settings, alarms: [{ soundId: "song" }] });
     const soundsAfter = async (options) => {
-        const app = await startTestApp({ now: NOW, ...options });
+        const app = await newPhone(options);
         const { losesTrack } = await restore(app, file);
         const { alarms, settings } = app.state();
         return [losesTrack, alarms[0].soundId, settings.sunriseSoundId];
@@ -74,8 +72,7 @@ test("an own track is kept where the phone has it, and else gives way to the def
 
 test("settings that would silence an alarm are flagged, and can be left out", async () => {
     const file = await backupOf({ settings: { pausedUntil: "2027-07-01" } });
-    const app = await startTestApp({
-        now: NOW,
+    const app = await newPhone({
         settings: { ...LONDON, sunriseEnabled: true }
     });
     const pending = app.pending();

@@ -118,7 +118,7 @@ test("a row moved as a whole is scored afresh", async () => {
         .replace("07:40:00", "17:40:00");
     const [{ summary }] = (await importFile(file)).nights;
     expect(summary.durationMin).toBe(450);
-    expect(summary.alignment ?? 0).toBe(0);
+    expect(summary.alignment).toBeNull();
 });
 
 test.each([

@@ -30,6 +30,10 @@ export const importFile = async (file, phone = {}, onProgress = unwatched) =>
 export const sleepCycleFile = (...rows) =>
     ["Start;End;Time in bed;Sleep Notes", ...rows.map((row) => row.join(";"))].join("\n");
 
+/** A Plees Tracker file of `[start, stop, comment]` rows. */
+export const pleesFile = (rows) =>
+    ["sid,start,stop,comment", ...rows.map((row, sid) => [sid, ...row])].join("\r\n");
+
 /** Each night as "start/end", in UTC and to the minute. */
 export const spans = ({ nights }) =>
     nights.map(({ start, end }) => `${start.slice(0, 16)}/${end.slice(0, 16)}`);
