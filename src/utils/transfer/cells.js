@@ -20,9 +20,9 @@ export const readNumber = (cell) => {
     return PLAIN.test(plain) ? Number(plain) : null;
 };
 
-/** Whole seconds or minutes, where "1,200" is twelve hundred. Null if negative. */
+/** Whole seconds or minutes, where "1,200" and "1.200" are twelve hundred. Null if negative. */
 export const readCount = (cell) => {
-    const count = readNumber(cell.replace(/^(\d\d?),(\d{3})$/, "$1$2"));
+    const count = readNumber(cell.replace(/^([1-9]\d?)[.,](\d{3})$/, "$1$2"));
     return count === null || count < 0 ? null : Math.round(count);
 };
 

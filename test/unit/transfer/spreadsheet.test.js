@@ -112,6 +112,15 @@ test("a row keeps its figures when its time in bed is left out", async () => {
     });
 });
 
+test.each(['"27,000"', "27.000", "27 000", "27000.0"])(
+    "seconds may be written %s",
+    async (cell) => {
+        const night = nightWith({ sounds: { heardSec: 27_000, snoreSec: 0 } });
+        const file = (await exported(night)).replace("27000", cell);
+        expect((await importFile(file)).nights).toMatchObject([{ sounds: night.sounds }]);
+    }
+);
+
 test("a row moved as a whole is scored afresh", async () => {
     const file = (await exported(nightWith()))
         .replace("03-27 23:10:00", "03-28 09:10:00")

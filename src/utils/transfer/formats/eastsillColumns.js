@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { MINUTE, toIso, toMs } from "@/utils/time/units";
 import { fixedZone, offsetAt } from "@/utils/time/zone";
 
-import { readNumber } from "../cells";
+import { readCount, readNumber } from "../cells";
 import { splitLine } from "../csvRows";
 import { readStamp, wallMs } from "../stamps";
 
@@ -16,6 +16,7 @@ const offsetText = (offsetMin) =>
 const text = { write: (value) => value, read: (cell) => cell };
 const word = { ...text, read: (cell) => cell.toLowerCase() };
 const number = { ...text, read: (cell) => readNumber(cell) ?? cell };
+const length = { ...text, read: (cell) => readCount(cell) ?? cell };
 const note = { ...text, write: (value) => value.trim() };
 const yesNo = {
     write: (value) => (value ? "yes" : "no"),
@@ -46,15 +47,15 @@ export const COLUMNS = [
     ["Date", text, "date"],
     ["Bedtime", time, "start"],
     ["Wake time", time, "end"],
-    ["Time in bed (min)", number, "summary.durationMin"],
-    ["Time asleep (min)", number, "asleepMin"],
+    ["Time in bed (min)", length, "summary.durationMin"],
+    ["Time asleep (min)", length, "asleepMin"],
     ["Time to fall asleep (min)", number, "summary.latencyMin"],
     ["Awakenings", number, "summary.awakenings"],
     ["Estimated awake (min)", number, "stageMinutes.awake"],
     ["Estimated light sleep (min)", number, "stageMinutes.light"],
     ["Estimated deep sleep (min)", number, "stageMinutes.deep"],
     ["Estimated REM sleep (min)", number, "stageMinutes.rem"],
-    ["Snoring (s)", number, "sounds.snoreSec"],
+    ["Snoring (s)", length, "sounds.snoreSec"],
     ["Alignment (0-100)", number, "summary.alignment"],
     ["Recovery (0-100)", number, "summary.recovery"],
     ["Wake quality (0-100)", number, "summary.wakeQuality"],
@@ -72,10 +73,10 @@ export const COLUMNS = [
     ["Snoozes", number, "snoozes"],
     ["Estimated stage at alarm", word, "summary.stageAtAlarm"],
     ["Microphone on", yesNo, "micUsed"],
-    ["Listened for (s)", number, "sounds.heardSec"],
+    ["Listened for (s)", length, "sounds.heardSec"],
     ["Snoring level (dBFS)", number, "sounds.snoreDb"],
-    ["Talking (s)", number, "sounds.talkSec"],
-    ["Other noise (s)", number, "sounds.noiseSec"],
+    ["Talking (s)", length, "sounds.talkSec"],
+    ["Other noise (s)", length, "sounds.noiseSec"],
     ["Solar night start", time, "solarNightStart"],
     ["Solar night end", time, "solarNightEnd"],
     ["Solar night assumed", yesNo, "solarNightFallback"],
