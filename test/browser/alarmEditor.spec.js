@@ -74,3 +74,28 @@ test("an own track is checked, kept with its alarm and removed with it", async (
     await expect.poll(() => app.files("tracks")).toEqual([]);
     await expect.poll(app.pending).toEqual([]);
 });
+
+test("a draft outlasts the reading of the history", async ({ app, page }) => {
+    await page.addInitScript(() => {
+        const held = new Promise((resolve) => (window.releaseHistory = resolve));
+        Object.defineProperty(window, "eastsill", {
+            configurable: true,
+            set: (value) => {
+                const { attach } = value;
+                value.attach = (opened) => {
+                    const { storage } = attach(opened).services;
+                    const { getAllKeys } = storage;
+                    storage.getAllKeys = () => held.then(getAllKeys);
+                };
+                Object.defineProperty(window, "eastsill", { value });
+            }
+        });
+    });
+    await app.open({ path: "/alarm/new" });
+    await page.getByLabel("Label").fill("Train");
+    expect(await app.state("nights")).toMatchObject({ status: "loading" });
+
+    await page.evaluate(() => window.releaseHistory());
+    await expect.poll(() => app.state("nights")).toMatchObject({ status: "ready" });
+    await expect(page.getByLabel("Label")).toHaveValue("Train");
+});

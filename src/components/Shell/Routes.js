@@ -1,11 +1,14 @@
 import { ExpoRoot } from "expo-router";
+import { memo } from "react";
 
-import { useWarmUp } from "@/hooks/useWarmUp";
+import PageLoader from "./PageLoader";
 
-/** The router would otherwise load each page's code as the page opens. */
-const Routes = ({ context }) => {
-    useWarmUp(context.keys(), context);
-    return <ExpoRoot context={context} />;
-};
+/** This must render once: a second time, ExpoRoot makes every page anew, drafts and all. */
+const Routes = ({ context }) => (
+    <>
+        <ExpoRoot context={context} />
+        <PageLoader context={context} />
+    </>
+);
 
-export default Routes;
+export default memo(Routes);

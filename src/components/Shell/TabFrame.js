@@ -7,17 +7,24 @@ import { useSelector } from "react-redux";
 import Pinned from "@/components/Shared/Pinned";
 
 import Banners from "./Banners";
+import PreparedTabs from "./PreparedTabs";
 import TabBar from "./TabBar";
 import TabScene from "./TabScene";
 
-const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: "transparent" } };
+const OPTIONS = {
+    headerShown: false,
+    lazy: false,
+    sceneStyle: { backgroundColor: "transparent" }
+};
 
 const renderBar = (props) => (
     <Pinned>
         <TabBar {...props} />
     </Pinned>
 );
-const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
+const renderScene = ({ route, children }) => (
+    <TabScene route={route.name}>{children}</TabScene>
+);
 
 const TabFrame = () => {
     const { top } = useSafeAreaInsets();
@@ -31,7 +38,13 @@ const TabFrame = () => {
             <Pinned>
                 <Banners />
             </Pinned>
-            <Tabs screenOptions={OPTIONS} screenLayout={renderScene} tabBar={renderBar} />
+            <PreparedTabs>
+                <Tabs
+                    screenOptions={OPTIONS}
+                    screenLayout={renderScene}
+                    tabBar={renderBar}
+                />
+            </PreparedTabs>
         </View>
     );
 };
