@@ -1,7 +1,7 @@
 import { goToBed } from "@/state/actions/sessionActions";
 import { selectNights } from "@/state/selectors/nightSelectors";
 import { epochsKey } from "@/state/storage/keys";
-import { unpackEpochs } from "@/utils/sleep/epochCodec";
+import { unpackMinutes } from "@/utils/sleep/epochCodec";
 import { MINUTE, toIso, toMs } from "@/utils/time/units";
 
 import { LONDON } from "./seed";
@@ -27,7 +27,7 @@ export const startInBed = async ({ napMin, settings, ...options } = {}) => {
         until: (minute) => app.advanceTo(atMinute(minute)),
         session: () => app.state().session,
         night: () => selectNights(app.state())[0],
-        epochs: () => unpackEpochs(app.stored(epochsKey(id)), id),
+        epochs: () => unpackMinutes(app.stored(epochsKey(id))),
         ringTimes: () =>
             app
                 .pending()

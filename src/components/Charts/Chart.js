@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { View, useWindowDimensions } from "react-native";
-import Svg from "react-native-svg";
+import Svg, { G } from "react-native-svg";
 
-import { column, space } from "@/theme";
+import { column, fonts, space } from "@/theme";
 
 const MARGIN = { left: 0, right: 0, top: 8, bottom: 24 };
 
@@ -29,13 +29,15 @@ const Chart = ({ label, height, margin, children, ...rest }) => {
             {...rest}
         >
             <Svg width="100%" height={height} aria-hidden>
-                {children({
-                    left,
-                    right: width - right,
-                    top,
-                    bottom: height - bottom,
-                    width
-                })}
+                <G fontFamily={fonts.medium} fontSize={11}>
+                    {children({
+                        left,
+                        right: width - right,
+                        top,
+                        bottom: height - bottom,
+                        width
+                    })}
+                </G>
             </Svg>
         </View>
     );

@@ -1,15 +1,10 @@
 import { Text } from "react-native-svg";
 
-import { colors, fonts } from "@/theme";
+import { colors } from "@/theme";
 
+/** It takes its font from the Chart around it. */
 const ChartLabel = ({ anchor = "middle", fill = colors.muted, ...rest }) => (
-    <Text
-        textAnchor={anchor}
-        fill={fill}
-        fontFamily={fonts.medium}
-        fontSize={11}
-        {...rest}
-    />
+    <Text textAnchor={anchor} fill={fill} {...rest} />
 );
 
 export default ChartLabel;

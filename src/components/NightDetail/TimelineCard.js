@@ -13,8 +13,8 @@ import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
 import { SOUND_TYPES, STAGES } from "@/utils/model/night";
 import { linearScale } from "@/utils/numbers";
-import { unpackEpochs } from "@/utils/sleep/epochCodec";
-import { gapSpans, sensedMinutes } from "@/utils/sleep/timeline";
+import { epochAt } from "@/utils/sleep/epochCodec";
+import { nightTimeline } from "@/utils/sleep/timeline";
 import { toMs } from "@/utils/time/units";
 
 import Scrubber from "./Scrubber";
@@ -38,23 +38,23 @@ const TimelineCard = ({ night, epochs: { status, value: packed } }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const [share, setShare] = useState(null);
-    const minutes = useMemo(
-        () => (packed ? sensedMinutes(night, unpackEpochs(packed, night.id)) : []),
+    const timeline = useMemo(
+        () => packed && nightTimeline(night, packed),
         [night, packed]
     );
 
     if (status === "failed") return <Notice warning body={t("sleep.timeline.failed")} />;
-    if (!minutes.length) return null;
+    if (!timeline?.curves.length) return null;
 
     const [start, end] = [toMs(night.start), toMs(night.end)];
     const margin = marginFor(t, night);
     const describe = (at) => {
         const time = format.time(at, night.zone);
-        const minute = minutes.find(({ from, to }) => from <= at && at < to);
-        if (!minute) return t("sleep.timeline.gapReading", { time });
-        const movement = format.percent(minute.motion);
-        if (!minute.stage) return t("sleep.timeline.reading", { time, movement });
-        const stage = t(`sleep.stages.${minute.stage}`);
+        const epoch = epochAt(packed, night.id, at);
+        if (epoch.motion === null) return t("sleep.timeline.gapReading", { time });
+        const movement = format.percent(epoch.motion);
+        if (!epoch.stage) return t("sleep.timeline.reading", { time, movement });
+        const stage = t(`sleep.stages.${epoch.stage}`);
         return t("sleep.timeline.stagedReading", { time, stage, movement });
     };
     const reading =
@@ -83,7 +83,9 @@ const TimelineCard = ({ night, epochs: { status, value: packed } }) => {
                     }
                     margin={margin}
                 >
-                    {(plot) => <TimelinePlot night={night} minutes={minutes} {...plot} />}
+                    {(plot) => (
+                        <TimelinePlot night={night} timeline={timeline} {...plot} />
+                    )}
                 </Chart>
                 <Later>
                     <Scrubber
@@ -104,7 +106,7 @@ const TimelineCard = ({ night, epochs: { status, value: packed } }) => {
                             label: t(`sounds.types.${type}`)
                         })
                     ),
-                    gapSpans(night, minutes).length && {
+                    timeline.gaps.length && {
                         color: colors.gap,
                         label: t("sleep.timeline.gap")
                     }

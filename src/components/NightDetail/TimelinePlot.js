@@ -1,4 +1,4 @@
-import { area, curveMonotoneX } from "d3-shape";
+import { line } from "d3-shape";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Path } from "react-native-svg";
@@ -12,7 +12,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
 import { sleepWindowOf } from "@/utils/energy/scores";
 import { linearScale } from "@/utils/numbers";
-import { curvePieces, gapSpans, stageSpans, timeTicks } from "@/utils/sleep/timeline";
+import { timeTicks } from "@/utils/sleep/timeline";
 
 const LANES = ["awake", "rem", "light", "deep"];
 const LANE = 20;
@@ -21,7 +21,7 @@ const CURVE = 72;
 export const plotHeight = (staged) => CURVE + (staged ? 14 + LANES.length * LANE : 0);
 
 /** The movement curve above the stage bar, on one time axis. */
-const TimelinePlot = ({ night, minutes, ...plot }) => {
+const TimelinePlot = ({ night, timeline: { gaps, stages, curves }, ...plot }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const span = sleepWindowOf(night);
@@ -33,22 +33,21 @@ const TimelinePlot = ({ night, minutes, ...plot }) => {
             .map(({ from, to }) => `M${x(from)} ${top}H${x(to)}V${bottom}H${x(from)}Z`)
             .join("");
 
-    const shape = area(
+    const through = line(
         ({ at }) => x(at),
-        y(0),
         ({ motion }) => y(motion)
-    )
-        .curve(curveMonotoneX)
-        .digits(1);
-    const pieces = curvePieces(minutes);
-    const spans = stageSpans(minutes);
+    ).digits(1);
+    // From the floor and back to it, so that one path is both the line and its shading.
+    const hill = (points) =>
+        through([
+            { ...points[0], motion: 0 },
+            ...points,
+            { ...points.at(-1), motion: 0 }
+        ]);
 
     return (
         <>
-            <Path
-                d={boxes(gapSpans(night, minutes), plot.top, plot.bottom)}
-                fill={colors.gap}
-            />
+            <Path d={boxes(gaps, plot.top, plot.bottom)} fill={colors.gap} />
             <YAxis plot={plot} scale={y} values={[0, 0.5, 1]} word={format.percent} />
             <TimeAxis
                 grid
@@ -57,21 +56,22 @@ const TimelinePlot = ({ night, minutes, ...plot }) => {
                 values={timeTicks(span, night.zone)}
                 zone={night.zone}
             />
-            <Path d={pieces.map(shape).join("")} fill={colors.text} opacity={0.2} />
             <Path
-                d={pieces.map(shape.lineY1().digits(1)).join("")}
+                d={curves.map(hill).join("")}
                 stroke={colors.text}
                 strokeWidth={1.2}
-                fill="none"
+                strokeLinejoin="round"
+                fill={colors.text}
+                fillOpacity={0.2}
             />
             <Later>{night.sounds && <SoundMarks night={night} x={x} y={0} />}</Later>
-            {spans.length > 0 &&
+            {stages.length > 0 &&
                 LANES.flatMap((stage) => [
                     <Path
                         key={stage}
                         fill={colors.stages[stage]}
                         d={boxes(
-                            spans.filter((each) => each.stage === stage),
+                            stages.filter((each) => each.stage === stage),
                             laneTop(stage),
                             laneTop(stage) + LANE - 2
                         )}

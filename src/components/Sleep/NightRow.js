@@ -10,6 +10,9 @@ import Touchable from "@/components/Shared/Touchable";
 import { useFormat } from "@/hooks/useFormat";
 import { useNightDate } from "@/hooks/useNightDate";
 import { useRoom } from "@/hooks/useRoom";
+import { useReadAhead } from "@/hooks/useStored";
+import { epochsKey } from "@/state/storage/keys";
+import { PackedEpochs } from "@/utils/sleep/epochCodec";
 import { measuresSleep, nightTimes } from "@/utils/sleep/nightTimes";
 import { sleptMin } from "@/utils/sleep/sleepDays";
 
@@ -23,6 +26,8 @@ const NightRow = ({ night, withStages }) => {
     const dateOf = useNightDate();
     const { bedMinute, wakeMinute } = nightTimes(night);
     const { stageMinutes } = night.summary;
+    const hasTimeline = withStages && night.origin === "tracked";
+    useReadAhead(hasTimeline && epochsKey(night.id), PackedEpochs, night);
 
     return (
         <Touchable testID="night-row" onPress={() => router.push(`/sleep/${night.id}`)}>

@@ -71,7 +71,7 @@ const SleepScreen = () => {
                 renderItem: ({ item }) => <NightRow night={item} withStages={allowed} />,
                 initialNumToRender: 3,
                 maxToRenderPerBatch: 3,
-                windowSize: 5,
+                windowSize: 3,
                 ListHeaderComponent: any && allowed ? trends : null,
                 ListEmptyComponent: ready ? empty : null,
                 ListFooterComponent: rest

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -22,4 +23,4 @@ const SnoringLink = () => {
     );
 };
 
-export default SnoringLink;
+export default memo(SnoringLink);

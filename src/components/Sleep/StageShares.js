@@ -6,25 +6,24 @@ import { STAGES } from "@/utils/model/night";
 /** A thin bar of how the night divides between the stages. */
 const StageShares = ({ minutes }) => (
     <View style={styles.bar}>
-        {STAGES.map((stage) => (
+        {STAGES.filter((stage) => minutes[stage]).map((stage) => (
             <View
                 key={stage}
-                style={{
-                    flexGrow: minutes[stage],
-                    backgroundColor: colors.stages[stage]
-                }}
+                style={[styles.share, fills[stage], { flexGrow: minutes[stage] }]}
             />
         ))}
     </View>
 );
 
 const styles = StyleSheet.create({
-    bar: {
-        flexDirection: "row",
-        height: 5,
-        borderRadius: radius.round,
-        overflow: "hidden"
-    }
+    bar: { flexDirection: "row", height: 5, gap: 2 },
+    share: { borderRadius: radius.round }
 });
+
+const fills = StyleSheet.create(
+    Object.fromEntries(
+        STAGES.map((stage) => [stage, { backgroundColor: colors.stages[stage] }])
+    )
+);
 
 export default StageShares;

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -71,4 +71,4 @@ const TrendCard = () => {
     );
 };
 
-export default TrendCard;
+export default memo(TrendCard);

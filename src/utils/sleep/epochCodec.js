@@ -37,8 +37,9 @@ const packMinute = ({ motion = null, noiseDb = null, stage = null }) => {
     return code.toString(RADIX).padStart(DIGITS, "0");
 };
 
-const unpackMinute = (digits) => {
-    const code = parseInt(digits, RADIX);
+const unpackMinute = ({ minutes }, index) => {
+    const digits = minutes.substring(index * DIGITS, (index + 1) * DIGITS);
+    const code = parseInt(digits || GAP, RADIX);
     const noiseCode = Math.floor(code / STAGE_CODES) % NOISE_CODES;
     const motionCode = Math.floor(code / STAGE_CODES / NOISE_CODES);
     return {
@@ -60,9 +61,7 @@ export const packMinutes = (start, minutes) => ({
 });
 
 export const unpackMinutes = (packed) =>
-    range(0, countEpochs(packed)).map((index) =>
-        unpackMinute(packed.minutes.slice(index * DIGITS, (index + 1) * DIGITS))
-    );
+    range(0, countEpochs(packed)).map((index) => unpackMinute(packed, index));
 
 /** Ends the epochs with the minute at `index`; any minutes missed before it are gaps. */
 export const withMinute = (packed, index, minute) => ({
@@ -72,12 +71,13 @@ export const withMinute = (packed, index, minute) => ({
         packMinute(minute)
 });
 
-/** One Epoch a minute. In a gap, `motion`, `noiseDb` and `stage` are null. */
-export const unpackEpochs = (packed, sessionId) => {
+/** The Epoch around an instant. In a gap, `motion`, `noiseDb` and `stage` are null. */
+export const epochAt = (packed, sessionId, at) => {
     const start = toMs(packed.start);
-    return unpackMinutes(packed).map((minute, index) => ({
+    const index = Math.floor((at - start) / MINUTE);
+    return {
         sessionId,
         t: toIso(start + index * MINUTE),
-        ...minute
-    }));
+        ...unpackMinute(packed, index)
+    };
 };

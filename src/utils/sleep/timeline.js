@@ -3,15 +3,16 @@ import { mean, range } from "@/utils/numbers";
 import { MINUTE, toMs } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";
 
+import { unpackMinutes } from "./epochCodec";
+
 const CURVE_POINTS = 160;
 
-/** A night's epochs with sensor data, each as `{ from, to, motion, stage }` within it. */
-export const sensedMinutes = (night, epochs) => {
-    const [start, end] = [toMs(night.start), toMs(night.end)];
-    return epochs
-        .map(({ t, motion, stage }) => ({
-            from: Math.max(start, toMs(t)),
-            to: Math.min(end, toMs(t) + MINUTE),
+const sensedMinutes = (packed, start, end) => {
+    const first = toMs(packed.start);
+    return unpackMinutes(packed)
+        .map(({ motion, stage }, index) => ({
+            from: Math.max(start, first + index * MINUTE),
+            to: Math.min(end, first + (index + 1) * MINUTE),
             motion,
             stage
         }))
@@ -31,31 +32,38 @@ const unbrokenRuns = (minutes, belongTogether = () => true) => {
 
 const spanOf = (run) => ({ from: run[0].from, to: run.at(-1).to });
 
-export const stageSpans = (minutes) =>
-    unbrokenRuns(minutes, (a, b) => a.stage === b.stage)
-        .map((run) => ({ ...spanOf(run), stage: run[0].stage }))
-        .filter(({ stage }) => stage !== null);
-
-/** The stretches of a night, a minute or longer, that no sensor covered. */
-export const gapSpans = (night, minutes) => {
-    const covered = unbrokenRuns(minutes).map(spanOf);
-    return [toMs(night.start), ...covered.map(({ to }) => to)]
-        .map((from, index) => ({ from, to: covered[index]?.from ?? toMs(night.end) }))
+const gapsBetween = (spans, start, end) =>
+    [start, ...spans.map(({ to }) => to)]
+        .map((from, index) => ({ from, to: spans[index]?.from ?? end }))
         .filter(({ from, to }) => to - from >= MINUTE);
+
+const curveOf = (run, minutesPerPoint) => {
+    const points = chunk(run, minutesPerPoint).map((part) => ({
+        at: (part[0].from + part.at(-1).to) / 2,
+        motion: mean(part.map(({ motion }) => motion))
+    }));
+    const { from, to } = spanOf(run);
+    return [{ ...points[0], at: from }, ...points, { ...points.at(-1), at: to }];
 };
 
-/** The movement curve as pieces of `{ at, motion }` points. It never bridges a gap. */
-export const curvePieces = (minutes) =>
-    unbrokenRuns(minutes).map((run) => {
-        const points = chunk(run, Math.ceil(minutes.length / CURVE_POINTS)).map(
-            (part) => ({
-                at: (part[0].from + part.at(-1).to) / 2,
-                motion: mean(part.map(({ motion }) => motion))
-            })
-        );
-        const { from, to } = spanOf(run);
-        return [{ ...points[0], at: from }, ...points, { ...points.at(-1), at: to }];
-    });
+/**
+ * What there is to draw of a night: its `gaps` and `stages` as `{ from, to }` spans, and its
+ * `curves` of `{ at, motion }` points, one for each stretch that a sensor covered.
+ */
+export const nightTimeline = (night, packed) => {
+    const [start, end] = [toMs(night.start), toMs(night.end)];
+    const minutes = sensedMinutes(packed, start, end);
+    const covered = unbrokenRuns(minutes);
+    return {
+        gaps: gapsBetween(covered.map(spanOf), start, end),
+        stages: unbrokenRuns(minutes, (a, b) => a.stage === b.stage)
+            .filter(([{ stage }]) => stage !== null)
+            .map((run) => ({ ...spanOf(run), stage: run[0].stage })),
+        curves: covered.map((run) =>
+            curveOf(run, Math.ceil(minutes.length / CURVE_POINTS))
+        )
+    };
+};
 
 /** The instants of round clock times within a span. */
 export const timeTicks = ({ start, end }, zone) => {

@@ -4,7 +4,7 @@ import { stopTracking } from "@/state/actions/sessionActions";
 import { selectNights } from "@/state/selectors/nightSelectors";
 import { epochsKey } from "@/state/storage/keys";
 import { DEFAULT_TONE, WIND_DOWN_TONE } from "@/utils/model/alarm";
-import { unpackEpochs } from "@/utils/sleep/epochCodec";
+import { unpackMinutes } from "@/utils/sleep/epochCodec";
 import { markedSpans } from "@/utils/sound/clipLog";
 import { MINUTE, SECOND, toMs } from "@/utils/time/units";
 
@@ -140,7 +140,7 @@ test("a free user's microphone gives the noise level and no clips", async () => 
     await app.advance(2 * MINUTE);
     const night = await endNight(app);
 
-    const [first, second] = unpackEpochs(app.stored(epochsKey(app.id)), app.id);
+    const [first, second] = unpackMinutes(app.stored(epochsKey(app.id)));
     expect(first.noiseDb).toBeGreaterThan(second.noiseDb + 10);
     expect([night.sounds, app.log(), app.fileUris()]).toEqual([null, null, []]);
 });

@@ -1,41 +1,32 @@
 import { sleepWindowOf } from "@/utils/energy/scores";
-import {
-    curvePieces,
-    gapSpans,
-    sensedMinutes,
-    stageSpans,
-    timeTicks
-} from "@/utils/sleep/timeline";
+import { packMinutes } from "@/utils/sleep/epochCodec";
+import { nightTimeline, timeTicks } from "@/utils/sleep/timeline";
 import { MINUTE, toIso } from "@/utils/time/units";
 import { localMinute } from "@/utils/time/zone";
 
 import { IN_OSLO, sleepOn } from "../../support/sleeps";
 
 const night = { start: toIso(MINUTE), end: toIso(9 * MINUTE) };
-const epochs = ["awake", "awake", "light", "light", null, null, "light"].map(
-    (stage, n) => ({
-        t: toIso(n * MINUTE),
-        motion: stage && 0.2,
-        stage
-    })
+const minutes = ["awake", "awake", "light", "light", null, null, "light"].map(
+    (stage) => ({ motion: stage && 0.2, stage })
 );
-const minutes = sensedMinutes(night, epochs);
+const { gaps, stages, curves } = nightTimeline(night, packMinutes(toIso(0), minutes));
 const inMinutes = (spans) => spans.map(({ from, to }) => [from / MINUTE, to / MINUTE]);
 
 test("minutes without data are gaps, to the end of the night", () => {
-    expect(inMinutes(gapSpans(night, minutes))).toEqual([
+    expect(inMinutes(gaps)).toEqual([
         [4, 6],
         [7, 9]
     ]);
 });
 
 test("neither the stage bar nor the curve bridges a gap or leaves the night", () => {
-    expect(inMinutes(stageSpans(minutes))).toEqual([
+    expect(inMinutes(stages)).toEqual([
         [1, 2],
         [2, 4],
         [6, 7]
     ]);
-    const ends = curvePieces(minutes).map((piece) => ({
+    const ends = curves.map((piece) => ({
         from: piece[0].at,
         to: piece.at(-1).at
     }));

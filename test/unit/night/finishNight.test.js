@@ -3,7 +3,7 @@ import * as v from "valibot";
 
 import { STAGES } from "@/utils/model/night";
 import { sum } from "@/utils/numbers";
-import { PackedEpochs, packMinutes, unpackEpochs } from "@/utils/sleep/epochCodec";
+import { PackedEpochs, epochAt, packMinutes } from "@/utils/sleep/epochCodec";
 import { finishNight } from "@/utils/sleep/finishNight";
 import { MINUTE, toIso, toMs } from "@/utils/time/units";
 
@@ -33,9 +33,13 @@ test("epochs come back from packing as they went in", () => {
     fc.assert(
         fc.property(fc.array(minute), (minutes) => {
             const packed = v.parse(PackedEpochs, packMinutes(START, minutes));
-            expect(unpackEpochs(packed, "n")).toEqual(
-                minutes.map((each, index) => ({ sessionId: "n", t: at(index), ...each }))
-            );
+            for (let index = -1; index <= minutes.length; index++) {
+                expect(epochAt(packed, "n", toMs(at(index + 0.5)))).toEqual({
+                    sessionId: "n",
+                    t: at(index),
+                    ...(minutes[index] ?? { motion: null, noiseDb: null, stage: null })
+                });
+            }
         })
     );
 });
@@ -89,7 +93,10 @@ test("shortening a night and lengthening it again loses nothing", () => {
         { ...whole.night, start: at(60), end: at(400) },
         whole.epochs
     );
-    expect(unpackEpochs(cut.epochs, "n")[0]).toMatchObject({ motion: 0.8, stage: null });
+    expect(epochAt(cut.epochs, "n", toMs(START))).toMatchObject({
+        motion: 0.8,
+        stage: null
+    });
     expect(finishNight({ ...cut.night, ...FIELDS }, cut.epochs)).toEqual(whole);
 });
 

@@ -5,7 +5,7 @@ import { selectUpcoming } from "@/state/selectors/alarmSelectors";
 import { selectIsPremium } from "@/state/selectors/premiumSelectors";
 import { clipsKey, epochsKey } from "@/state/storage/keys";
 import { SoundLog } from "@/utils/model/clip";
-import { PackedEpochs, unpackEpochs } from "@/utils/sleep/epochCodec";
+import { PackedEpochs, unpackMinutes } from "@/utils/sleep/epochCodec";
 import { clipsOf } from "@/utils/sound/clipLog";
 import { toIso } from "@/utils/time/units";
 
@@ -28,7 +28,7 @@ const expectNightsAndAlarms = async (app) => {
     });
 
     const packed = await app.services.vault.read(epochsKey(tracked.id), PackedEpochs);
-    const epochs = unpackEpochs(packed, tracked.id);
+    const epochs = unpackMinutes(packed);
     expect(epochs).toHaveLength(521);
     for (const [name, minutes] of Object.entries(tracked.summary.stageMinutes)) {
         expect(epochs.filter(({ stage }) => stage === name)).toHaveLength(minutes);
