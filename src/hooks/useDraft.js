@@ -1,36 +1,40 @@
 import { useRef, useState } from "react";
 
-import { useLeaveGuard } from "./useLeaveGuard";
+import { useGoBack } from "./useGoBack";
 
 /**
- * A form's copy of some fields, guarded against being left unsaved. `field(name)` gives a
- * control its props. `finish(task)` runs the task and leaves, once however often it is tapped.
- * A form whose save can be refused calls `leave` itself.
+ * A form's copy of some fields. Spread `guard` on a LeaveGuard, and `field(name)` on a control.
+ * `finish(task)` runs the task and leaves, once however often it is tapped. A form whose save
+ * can be refused calls `leave` itself.
  */
 export const useDraft = (fields, home) => {
+    const goBack = useGoBack(home);
     const [initial] = useState(fields);
     const [draft, setDraft] = useState(fields);
-    const { leave, question } = useLeaveGuard(
-        JSON.stringify(draft) !== JSON.stringify(initial),
-        home
-    );
-    const finished = useRef(false);
+    const left = useRef(false);
+
     const change = (patch) => setDraft((last) => ({ ...last, ...patch }));
+    const leave = () => {
+        left.current = true;
+        goBack();
+    };
 
     return {
         initial,
         draft,
         change,
         leave,
-        question,
+        guard: {
+            dirty: JSON.stringify(draft) !== JSON.stringify(initial),
+            isReleased: () => left.current
+        },
         field: (name) => ({
             value: draft[name],
             onChange: (value) => change({ [name]: value })
         }),
         finish: (task) => {
-            if (finished.current) return;
+            if (left.current) return;
             task();
-            finished.current = true;
             leave();
         }
     };

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
@@ -52,4 +53,4 @@ const styles = StyleSheet.create({
     off: { opacity: 0.6 }
 });
 
-export default ClassicAlarm;
+export default memo(ClassicAlarm);

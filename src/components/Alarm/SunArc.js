@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle } from "react-native-svg";
 import { useSelector } from "react-redux";
@@ -71,4 +72,4 @@ const SunArc = ({ wakeAt, armed }) => {
     );
 };
 
-export default SunArc;
+export default memo(SunArc);

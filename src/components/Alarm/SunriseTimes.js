@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -44,4 +45,4 @@ const styles = StyleSheet.create({
     day: { flex: 1 }
 });
 
-export default SunriseTimes;
+export default memo(SunriseTimes);

@@ -31,7 +31,7 @@ const ClassicEditor = ({ alarm }) => {
     const dispatch = useDispatch();
     const { TimeInput } = useServices().pickers;
     const { allowed, offer } = useFeature("alarms");
-    const { draft, change, field, finish, question } = useDraft(
+    const { draft, change, field, finish, guard } = useDraft(
         v.parse(Edited, alarm ?? {})
     );
 
@@ -50,7 +50,7 @@ const ClassicEditor = ({ alarm }) => {
         <EditorFrame
             title={alarm ? t("alarm.editor.edit") : t("alarm.editor.new")}
             onSave={save}
-            question={question}
+            guard={guard}
         >
             <Card>
                 <TimeInput

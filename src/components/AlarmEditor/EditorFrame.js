@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/Shared/Button";
-import DiscardQuestion from "@/components/Shared/DiscardQuestion";
+import LeaveGuard from "@/components/Shared/LeaveGuard";
 import Screen from "@/components/Shared/Screen";
 
-const EditorFrame = ({ title, invalid, onSave, question, children }) => {
+const EditorFrame = ({ title, invalid, onSave, guard, children }) => {
     const { t } = useTranslation();
     const save = (
         <Button
@@ -19,7 +19,7 @@ const EditorFrame = ({ title, invalid, onSave, question, children }) => {
     return (
         <Screen title={title} back="/" footer={save}>
             {children}
-            <DiscardQuestion {...question} />
+            <LeaveGuard {...guard} />
         </Screen>
     );
 };

@@ -31,9 +31,7 @@ const SunriseEditor = () => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const settings = useSelector(selectSettings);
-    const { draft, change, field, finish, question } = useDraft(
-        v.parse(Edited, settings)
-    );
+    const { draft, change, field, finish, guard } = useDraft(v.parse(Edited, settings));
     const sunrise = useSunriseSwitch((changes) =>
         finish(() => dispatch(settingsChanged(changes)))
     );
@@ -43,7 +41,7 @@ const SunriseEditor = () => {
             title={t("alarm.sunrise.title")}
             invalid={limitsCross(draft)}
             onSave={() => sunrise.switchOn(draft)}
-            question={question}
+            guard={guard}
         >
             <SunriseTiming draft={draft} onChange={change} />
             <Later>

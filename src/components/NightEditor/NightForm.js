@@ -4,8 +4,8 @@ import { useDispatch, useSelector } from "react-redux";
 
 import Button from "@/components/Shared/Button";
 import Card from "@/components/Shared/Card";
-import DiscardQuestion from "@/components/Shared/DiscardQuestion";
 import Field from "@/components/Shared/Field";
+import LeaveGuard from "@/components/Shared/LeaveGuard";
 import Screen from "@/components/Shared/Screen";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
@@ -27,7 +27,7 @@ const NightForm = ({ night }) => {
     const dispatch = useDispatch();
     const nights = useSelector(selectNights);
     const offered = useMemo(() => offeredTags(nights), [nights]);
-    const { draft, zone, span, change, leave, question } = useNightDraft(night);
+    const { draft, zone, span, change, leave, guard } = useNightDraft(night);
     const [fault, setFault] = useState(null);
     const [saving, setSaving] = useState(false);
     const scroller = useRef(null);
@@ -105,7 +105,7 @@ const NightForm = ({ night }) => {
                     onCancel={() => setFault(null)}
                 />
             )}
-            <DiscardQuestion {...question} />
+            <LeaveGuard {...guard} />
         </Screen>
     );
 };

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Row from "@/components/Shared/Row";
@@ -19,4 +20,4 @@ const PlaceRow = () => {
     );
 };
 
-export default PlaceRow;
+export default memo(PlaceRow);
