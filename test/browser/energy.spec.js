@@ -20,6 +20,10 @@ test("acceptance 9: Energy minimum", async ({ app, page }) => {
     await expect(page.getByText("Needs 3 nights")).toBeVisible();
     await expect(page.getByRole("progressbar", { name: "2 of 3" })).toBeVisible();
     await expect(page.getByTestId("alignment")).toHaveCount(0);
+
+    await app.setPremium(false);
+    await expect(button(page, "Unlock with Premium")).toBeVisible();
+    await expect(page.getByText("Needs 3 nights")).toBeVisible();
 });
 
 test("scores follow a night that is added, edited and deleted", async ({ app, page }) => {

@@ -28,6 +28,8 @@ test("acceptance 11: Delete all data", async ({ app, page }) => {
     await expect(page.getByText("No classic alarms yet")).toBeVisible();
     await openTab(page, "Sleep");
     await expect(page.getByText("Tap Go to bed tonight")).toBeVisible();
+    await openTab(page, "Energy");
+    await expect(page.getByText("Needs 3 nights")).toBeVisible();
     expect(await app.pending()).toEqual([]);
     expect(await app.files("clips")).toEqual([]);
     expect(
@@ -37,8 +39,7 @@ test("acceptance 11: Delete all data", async ({ app, page }) => {
     await openTab(page, "Profile");
     await expect(page.getByRole("button", { name: "Choose your place" })).toBeVisible();
     await tap(page, "Restore purchases");
-    await openTab(page, "Energy");
-    await expect(page.getByText("Needs 3 nights")).toBeVisible();
+    await expect.poll(() => app.state("entitlement")).toMatchObject({ premium: true });
 });
 
 test("the paywall shows price, trial and renewal, and survives a bad store", async ({

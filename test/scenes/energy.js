@@ -12,7 +12,8 @@ const UNPLACED = [3, 4, 5].map((day) => ({
 }));
 
 export const energy = {
-    locked: scene("common.premium.unlock", { path }),
+    locked: scene("common.premium.unlock", { path, nights: 3 }),
+    "locked-empty": scene("energy.needs.title", { path }),
     empty: scene("energy.needs.title", member(0, path)),
     "3-nights": scene("energy.jetLag.needs", member(3, path)),
     "30-nights": scene("energy.regularity.definition", member(30, path)),

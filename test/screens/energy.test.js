@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import EnergyScreen from "@/components/Energy/EnergyScreen";
 import ChronotypeCard from "@/components/Profile/ChronotypeCard";
 import { commitData, loadHistory } from "@/state/actions/nightActions";
+import { monthKey } from "@/state/storage/keys";
 
 import { renderScreen } from "../support/renderScreen";
 import { IN_SVALBARD, NOWHERE, sleepsFrom } from "../support/sleeps";
@@ -16,6 +17,19 @@ const show = async (element, nights) => {
 };
 
 describe("Energy", () => {
+    test("shows last night at once, and the trends once every night is read", async () => {
+        const nights = sleepsFrom("2027-01-05", 7, "23:00-07:00").reverse();
+        const app = await renderScreen(<EnergyScreen />, {
+            premium: true,
+            stored: { [monthKey("2027-01")]: nights }
+        });
+        expect(screen.getByTestId("recovery")).toBeOnTheScreen();
+        expect(screen.queryByTestId("sleep-debt")).toBeNull();
+
+        await app.dispatch(loadHistory());
+        expect(screen.getByTestId("sleep-debt")).toBeOnTheScreen();
+    });
+
     test("labels the stand-in for a polar night", async () => {
         await show(
             <EnergyScreen />,

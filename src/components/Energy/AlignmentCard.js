@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -80,4 +81,4 @@ const styles = StyleSheet.create({
     }
 });
 
-export default AlignmentCard;
+export default memo(AlignmentCard);

@@ -2,33 +2,27 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import Card from "@/components/Shared/Card";
+import HistoryGate from "@/components/Shared/HistoryGate";
 import Later from "@/components/Shared/Later";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { selectToday } from "@/state/selectors/deviceSelectors";
-import { selectSleepDays } from "@/state/selectors/sleepSelectors";
 import { explainRecovery, explainWakeQuality } from "@/utils/energy/explain";
 
 import AlignmentCard from "./AlignmentCard";
 import AlignmentTrendCard from "./AlignmentTrendCard";
 import JetLagCard from "./JetLagCard";
-import NeedsNights from "./NeedsNights";
 import RegularityCard from "./RegularityCard";
 import Score from "./Score";
 import SleepDebtCard from "./SleepDebtCard";
 import YearInLightCard from "./YearInLightCard";
 
-const FEWEST_NIGHTS = 3;
-
-const EnergyCards = () => {
+const EnergyCards = ({ sleepDays }) => {
     const { t } = useTranslation();
     const format = useFormat();
-    const sleepDays = useSelector(selectSleepDays);
     const today = useSelector(selectToday);
 
-    if (sleepDays.length < FEWEST_NIGHTS)
-        return <NeedsNights have={sleepDays.length} need={FEWEST_NIGHTS} />;
-
+    // The newest nights are read first, so the last one need not wait for the rest.
     const { day, main: night } = sleepDays.at(-1);
     return (
         <>
@@ -47,16 +41,18 @@ const EnergyCards = () => {
                     {explainWakeQuality(night, t)}
                 </Score>
             </Card>
-            <Later>
-                <AlignmentTrendCard sleepDays={sleepDays} today={today} />
-                <SleepDebtCard sleepDays={sleepDays} today={today} />
-                <RegularityCard sleepDays={sleepDays} today={today} />
-                <JetLagCard sleepDays={sleepDays} today={today} />
-                <YearInLightCard sleepDays={sleepDays} today={today} />
-                <Text variant="caption" center>
-                    {t("energy.disclaimer")}
-                </Text>
-            </Later>
+            <HistoryGate>
+                <Later>
+                    <AlignmentTrendCard sleepDays={sleepDays} today={today} />
+                    <SleepDebtCard sleepDays={sleepDays} today={today} />
+                    <RegularityCard sleepDays={sleepDays} today={today} />
+                    <JetLagCard sleepDays={sleepDays} today={today} />
+                    <YearInLightCard sleepDays={sleepDays} today={today} />
+                    <Text variant="caption" center>
+                        {t("energy.disclaimer")}
+                    </Text>
+                </Later>
+            </HistoryGate>
         </>
     );
 };

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -13,7 +14,8 @@ import Spinner from "./Spinner";
 const HistoryGate = ({ children }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const status = useSelector(selectHistoryStatus);
+    // Years of figures arrive at once, and should not hold up a touch.
+    const status = useDeferredValue(useSelector(selectHistoryStatus));
 
     if (status === "ready") return children;
     if (status === "loading") return <Spinner />;
