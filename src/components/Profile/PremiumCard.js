@@ -40,7 +40,7 @@ const PremiumCard = () => {
                     onPress={() => router.push("/paywall")}
                 />
             )}
-            {premium && (
+            {plan === "subscription" && (
                 <Button
                     title={t("profile.manage")}
                     onPress={() => device.openSettings("subscriptions")}
