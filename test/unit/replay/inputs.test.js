@@ -30,6 +30,7 @@ test("a file saved with a byte order mark reads like any other", () => {
 test.each([
     ["[{", /bad\.json: .*JSON/],
     ["{}", /bad\.json: top level: /],
+    [londonOn("2027-02-30"), /bad\.json: 0\.date: No such date/],
     [londonOn("2027-06-21", { lat: 91 }), /bad\.json: 0\.lat: /]
 ])("%s is refused under its file's name", (text, message) => {
     const good = saved("good.json", londonOn("2027-06-21"));
