@@ -1,5 +1,6 @@
 import { createTurns } from "@/utils/inTurn";
 import { chunk } from "@/utils/lists";
+import { sum } from "@/utils/numbers";
 
 import { yieldToScreen } from "../yieldToScreen";
 import { decode } from "./decode";
@@ -12,6 +13,7 @@ const KEYS_PER_CALL = 40;
 /** The app's only door to storage: JSON in, checked values out. */
 export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
     const inTurn = createTurns();
+    const knownLengths = new Map();
     let stamped = false;
     let erasures = 0;
 
@@ -23,6 +25,7 @@ export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
         const stamp = stamped ? [] : [[FORMAT_KEY, String(FORMAT_VERSION)]];
         await storage.multiSet([...stamp, ...kept]);
         stamped = true;
+        kept.forEach(([key]) => knownLengths.delete(key));
     };
 
     const { waiting, add, flush } = createWriteQueue({ put, inTurn, clock, onHealth });
@@ -77,6 +80,19 @@ export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
         if (erasures !== erasuresBefore) throw new Error("Storage was erased");
     };
 
+    const size = async () => {
+        const all = await keys();
+        const unknown = all.filter((key) => !knownLengths.has(key));
+        let total = sum(all.map((key) => key.length + (knownLengths.get(key) ?? 0)));
+        for (const [index, part] of chunk(unknown, 5 * KEYS_PER_CALL).entries()) {
+            if (index) await yieldToScreen();
+            const lengths = (await readTexts(part)).map((text) => text?.length ?? 0);
+            part.forEach((key, n) => knownLengths.set(key, lengths[n]));
+            total += sum(lengths);
+        }
+        return total;
+    };
+
     return {
         /** Null when absent or unreadable. Rejects when the storage itself fails. */
         read: async (key, schema) => (await readMany([key], () => schema))[0],
@@ -92,16 +108,7 @@ export const createVault = ({ storage, clock, onSetAside, onHealth }) => {
          */
         commit,
         /** The length of all that is stored, which is nearly all ASCII. */
-        size: async () => {
-            let length = 0;
-            for (const part of chunk(await keys(), 10 * KEYS_PER_CALL)) {
-                if (length) await yieldToScreen();
-                for (const text of [...part, ...(await readTexts(part))]) {
-                    length += text?.length ?? 0;
-                }
-            }
-            return length;
-        },
+        size,
         erase: () => {
             erasures++;
             return inTurn(async () => {
