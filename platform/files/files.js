@@ -1,10 +1,10 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 import { FileError } from "@/services/files";
+import { AUDIO_FOLDERS } from "@/utils/model/folders";
 
 import { appFile, clearScratch, discard, scratchFile, withFolder } from "./folders";
 
-const FOLDERS = ["clips", "tracks"];
 // Both systems refuse writes a little before the last byte is used.
 const NEARLY_FULL_BYTES = 20_000_000;
 
@@ -40,7 +40,7 @@ export const createFiles = () => ({
     },
     removeAll: async () => {
         // The folders stay: they bear the mark that keeps their files out of iCloud.
-        FOLDERS.map(appFolder)
+        AUDIO_FOLDERS.map(appFolder)
             .filter((folder) => folder.exists)
             .forEach((folder) => folder.list().forEach(discard));
         await clearScratch();

@@ -1,9 +1,10 @@
+import { isSounding } from "@/utils/alarms/steps";
+
 import { createListeners } from "./listeners";
 import { permissionOf } from "./phone";
 
 const CAP = { ios: 64, android: 500 };
 
-const isAlarm = ({ payload }) => ["ring", "follow-up"].includes(payload.kind);
 const without = (items, id) => items.filter((item) => item.id !== id);
 
 /** The local Scheduler. Items are delivered as the clock reaches them, or on demand. */
@@ -66,7 +67,7 @@ export const createScheduler = (phone, clock) => {
         },
         pending: async () => [...phone.get().pending],
         dismissAlarms: async () =>
-            phone.set({ tray: phone.get().tray.filter((item) => !isAlarm(item)) }),
+            phone.set({ tray: phone.get().tray.filter((item) => !isSounding(item)) }),
         findObstacles: async () => phone.get().obstacles,
         setLabels: async (names) => void (labels = names),
         onDue: due.add,

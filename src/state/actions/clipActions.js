@@ -3,7 +3,8 @@ import * as v from "valibot";
 import { createTurns } from "@/utils/inTurn";
 import { groupBy } from "@/utils/lists";
 import { SoundLog } from "@/utils/model/clip";
-import { CLIP_FOLDER, describeClipFiles } from "@/utils/sound/clipFiles";
+import { CLIP_FOLDER } from "@/utils/model/folders";
+import { describeClipFiles } from "@/utils/sound/clipFiles";
 import { withoutFiles } from "@/utils/sound/clipLog";
 
 import { selectIsNightGone } from "../selectors/clipSelectors";

@@ -4,6 +4,7 @@ import * as v from "valibot";
 import { AudioError } from "@/services/audio";
 import { FileError } from "@/services/files";
 import { DEFAULT_TONE, Sound } from "@/utils/model/alarm";
+import { TRACK_FOLDER } from "@/utils/model/folders";
 
 import {
     selectIsTrackUsed,
@@ -12,7 +13,6 @@ import {
 } from "../selectors/soundSelectors";
 import { toastShown } from "./toastActions";
 
-const FOLDER = "tracks";
 const MAX_MEGABYTES = 100;
 const MAX_NAME_LENGTH = 80;
 const NAMED_FAILURES = ["tooLarge", "diskFull", "unplayable"];
@@ -29,12 +29,13 @@ const copyTrack = async (picked, { files, newId, speaker }) => {
     const id = newId();
     // iOS chooses its decoder by the extension.
     const [, title, extension = ""] = /^([^]*?)(\.\w{1,5})?$/.exec(picked.name);
-    const fileUri = `${FOLDER}/${id}${extension.toLowerCase()}`;
+    const fileUri = `${TRACK_FOLDER}/${id}${extension.toLowerCase()}`;
     try {
         await files.copyIn(picked, fileUri);
         // Some document providers give no size beforehand.
         checkSize(
-            (await files.list(FOLDER)).find((file) => file.fileUri === fileUri).bytes
+            (await files.list(TRACK_FOLDER)).find((file) => file.fileUri === fileUri)
+                .bytes
         );
         const durationSec = await speaker.measure({ fileUri });
         if (!(durationSec > 0 && durationSec < Infinity))
@@ -77,7 +78,7 @@ export const removeUnusedTracks =
             .filter((id) => !selectIsTrackUsed(getState(), id));
         if (unused.length) dispatch(tracksDropped(unused));
         try {
-            const strays = (await files.list(FOLDER)).filter((file) =>
+            const strays = (await files.list(TRACK_FOLDER)).filter((file) =>
                 selectTracks(getState()).every(({ fileUri }) => fileUri !== file.fileUri)
             );
             // Until the change is saved, the next launch would still want the file.

@@ -1,5 +1,6 @@
 import { createAction } from "@reduxjs/toolkit";
 
+import { AUDIO_FOLDERS } from "@/utils/model/folders";
 import { sum } from "@/utils/numbers";
 
 import { SAVED_SLICES } from "../storage/savedSlices";
@@ -53,9 +54,9 @@ export const eraseAllData =
 export const measureStorage =
     () =>
     async (dispatch, getState, { files, vault }) => {
-        const audio = [...(await files.list("clips")), ...(await files.list("tracks"))];
+        const audio = await Promise.all(AUDIO_FOLDERS.map((name) => files.list(name)));
         return {
             records: await vault.size(),
-            audio: sum(audio.map(({ bytes }) => bytes))
+            audio: sum(audio.flat().map(({ bytes }) => bytes))
         };
     };

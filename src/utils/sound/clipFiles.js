@@ -1,6 +1,6 @@
+import { CLIP_FOLDER } from "@/utils/model/folders";
 import { sum } from "@/utils/numbers";
 
-export const CLIP_FOLDER = "clips";
 export const CLIPS_MAX_BYTES = 500e6;
 
 const CLIP_NAME = /\/(\d+)\.([\w-]+)\.wav$/;
