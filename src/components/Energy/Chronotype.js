@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
 
 import Group from "@/components/Shared/Group";
 import Stat from "@/components/Shared/Stat";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
+import { useLateSelector } from "@/hooks/useLateSelector";
 import {
     selectChronotype,
     selectRecentMidpoints
@@ -21,8 +21,8 @@ import NightsProgress from "./NightsProgress";
 const Chronotype = () => {
     const { t } = useTranslation();
     const format = useFormat();
-    const chronotype = useSelector(selectChronotype);
-    const midpoints = useSelector(selectRecentMidpoints);
+    const chronotype = useLateSelector(selectChronotype);
+    const midpoints = useLateSelector(selectRecentMidpoints);
     const limits = {
         lark: format.clock(LARK_BEFORE_MIN),
         owl: format.clock(OWL_AFTER_MIN)

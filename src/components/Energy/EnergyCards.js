@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -57,4 +58,4 @@ const EnergyCards = ({ sleepDays }) => {
     );
 };
 
-export default EnergyCards;
+export default memo(EnergyCards);

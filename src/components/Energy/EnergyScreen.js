@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
 
 import HistoryGate from "@/components/Shared/HistoryGate";
 import PremiumGate from "@/components/Shared/PremiumGate";
 import Screen from "@/components/Shared/Screen";
+import { useLateSelector } from "@/hooks/useLateSelector";
 import { selectSleepDays } from "@/state/selectors/sleepSelectors";
 
 import EnergyCards from "./EnergyCards";
@@ -14,7 +14,7 @@ const FEWEST_NIGHTS = 3;
 
 const EnergyScreen = () => {
     const { t } = useTranslation();
-    const sleepDays = useSelector(selectSleepDays);
+    const sleepDays = useLateSelector(selectSleepDays);
     const enough = sleepDays.length >= FEWEST_NIGHTS;
 
     return (

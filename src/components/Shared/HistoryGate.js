@@ -1,7 +1,7 @@
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
+import { useLateSelector } from "@/hooks/useLateSelector";
 import { loadHistory } from "@/state/actions/nightActions";
 import { selectHistoryStatus } from "@/state/selectors/nightSelectors";
 
@@ -14,8 +14,7 @@ import Spinner from "./Spinner";
 const HistoryGate = ({ children }) => {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    // Years of figures arrive at once, and should not hold up a touch.
-    const status = useDeferredValue(useSelector(selectHistoryStatus));
+    const status = useLateSelector(selectHistoryStatus);
 
     if (status === "ready") return children;
     if (status === "loading") return <Spinner />;

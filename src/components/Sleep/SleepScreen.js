@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
 
 import Button from "@/components/Shared/Button";
 import Card from "@/components/Shared/Card";
@@ -11,6 +10,7 @@ import IconButton from "@/components/Shared/IconButton";
 import PremiumGate from "@/components/Shared/PremiumGate";
 import Screen from "@/components/Shared/Screen";
 import { useFeature } from "@/hooks/useFeature";
+import { useLateSelector } from "@/hooks/useLateSelector";
 import { selectHistoryStatus, selectNights } from "@/state/selectors/nightSelectors";
 import { selectVisibleNights } from "@/state/selectors/premiumSelectors";
 
@@ -25,9 +25,9 @@ const addNight = () => router.push("/sleep/edit");
 const SleepScreen = () => {
     const { t } = useTranslation();
     const { allowed } = useFeature("history");
-    const ready = useSelector(selectHistoryStatus) === "ready";
-    const all = useSelector(selectNights);
-    const visible = useSelector(selectVisibleNights);
+    const ready = useLateSelector(selectHistoryStatus) === "ready";
+    const all = useLateSelector(selectNights);
+    const visible = useLateSelector(selectVisibleNights);
     const any = all.length > 0;
 
     const empty = (

@@ -6,6 +6,7 @@ import Card from "@/components/Shared/Card";
 import Choice from "@/components/Shared/Choice";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
+import { useLateSelector } from "@/hooks/useLateSelector";
 import { selectToday } from "@/state/selectors/deviceSelectors";
 import { selectSleepDays } from "@/state/selectors/sleepSelectors";
 import { colors } from "@/theme";
@@ -22,7 +23,7 @@ const TrendCard = () => {
     const format = useFormat();
     const [dayCount, setDayCount] = useState(SPANS[0]);
     const today = useSelector(selectToday);
-    const sleepDays = useSelector(selectSleepDays);
+    const sleepDays = useLateSelector(selectSleepDays);
     const { days, meanDurationMin, meanBedtimeMin } = sleepTrend(
         sleepDays,
         today,

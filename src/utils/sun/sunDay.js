@@ -1,6 +1,9 @@
-import { getTimes } from "suncalc";
+import { times as crossings, getTimes } from "suncalc";
 
 import { instantAt } from "@/utils/time/zone";
+
+// suncalc solves each row of this list. Sunrise is the first, and the twilights go unused.
+crossings.splice(1);
 
 // Plans, year curves and imports ask for the same days again and again.
 const MAX_REMEMBERED = 2048;
