@@ -2,7 +2,8 @@ import { toIso, toMs } from "@/utils/time/units";
 
 /** Nights are stored by the UTC month of their start, so a save rewrites one month. */
 export const monthAt = (ms) => toIso(ms).slice(0, 7);
-export const monthOf = (night) => monthAt(toMs(night.start));
+export const monthOf = ({ start }) =>
+    /^\d{4}-\d\d-.*Z$/.test(start) ? start.slice(0, 7) : monthAt(toMs(start));
 
 // Frozen lists spare Immer a walk through every night.
 export const withoutNights = (months, ids) =>
