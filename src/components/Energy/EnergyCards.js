@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 import Card from "@/components/Shared/Card";
 import HistoryGate from "@/components/Shared/HistoryGate";
 import Later from "@/components/Shared/Later";
+import OnceShown from "@/components/Shared/OnceShown";
 import Text from "@/components/Shared/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { selectToday } from "@/state/selectors/deviceSelectors";
@@ -28,22 +29,24 @@ const EnergyCards = ({ sleepDays }) => {
     return (
         <>
             <AlignmentCard night={night} isLastNight={day >= today} />
-            <Card
-                icon="battery-charging"
-                title={t("energy.recovery.title")}
-                testID="recovery"
-            >
-                <Score score={night.summary.recovery}>
-                    {explainRecovery(night, t, format)}
-                </Score>
-            </Card>
-            <Card icon="alarm" title={t("energy.wake.title")} testID="wake-quality">
-                <Score score={night.summary.wakeQuality}>
-                    {explainWakeQuality(night, t)}
-                </Score>
-            </Card>
-            <HistoryGate>
-                <Later>
+            <Later>
+                <Card
+                    icon="battery-charging"
+                    title={t("energy.recovery.title")}
+                    testID="recovery"
+                >
+                    <Score score={night.summary.recovery}>
+                        {explainRecovery(night, t, format)}
+                    </Score>
+                </Card>
+                <Card icon="alarm" title={t("energy.wake.title")} testID="wake-quality">
+                    <Score score={night.summary.wakeQuality}>
+                        {explainWakeQuality(night, t)}
+                    </Score>
+                </Card>
+            </Later>
+            <OnceShown>
+                <HistoryGate>
                     <AlignmentTrendCard sleepDays={sleepDays} today={today} />
                     <SleepDebtCard sleepDays={sleepDays} today={today} />
                     <RegularityCard sleepDays={sleepDays} today={today} />
@@ -52,8 +55,8 @@ const EnergyCards = ({ sleepDays }) => {
                     <Text variant="caption" center>
                         {t("energy.disclaimer")}
                     </Text>
-                </Later>
-            </HistoryGate>
+                </HistoryGate>
+            </OnceShown>
         </>
     );
 };

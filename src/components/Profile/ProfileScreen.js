@@ -6,6 +6,7 @@ import PageLinks from "@/components/About/PageLinks";
 import PlaceRow from "@/components/Place/PlaceRow";
 import Later from "@/components/Shared/Later";
 import ListCard from "@/components/Shared/ListCard";
+import OnceShown from "@/components/Shared/OnceShown";
 import Row from "@/components/Shared/Row";
 import Screen from "@/components/Shared/Screen";
 import SoundSettings from "@/components/Sounds/SoundSettings";
@@ -23,18 +24,20 @@ const ProfileScreen = () => {
     return (
         <Screen tab title={t("common.tabs.profile")}>
             <ChronotypeCard />
-            <ListCard>
-                <PlaceRow />
-                <Row
-                    icon="flag-outline"
-                    title={t("profile.goal")}
-                    detail={t(`onboarding.goals.${goal}.name`)}
-                    onPress={() => router.push("/onboarding?only=goal")}
-                />
-                <LanguageRow />
-            </ListCard>
             <Later>
+                <ListCard>
+                    <PlaceRow />
+                    <Row
+                        icon="flag-outline"
+                        title={t("profile.goal")}
+                        detail={t(`onboarding.goals.${goal}.name`)}
+                        onPress={() => router.push("/onboarding?only=goal")}
+                    />
+                    <LanguageRow />
+                </ListCard>
                 <SoundSettings />
+            </Later>
+            <OnceShown>
                 <PremiumCard />
                 <ListCard>
                     <Row
@@ -53,7 +56,7 @@ const ProfileScreen = () => {
                     />
                     <PageLinks />
                 </ListCard>
-            </Later>
+            </OnceShown>
         </Screen>
     );
 };

@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
 
-/** Draws what lies below the fold after the first paint, so that a screen opens at once. */
+/** Draws its children after the first paint, so that a screen opens at once. */
 const Later = ({ waiting, children }) =>
     useDeferredValue(!waiting, false) ? children : null;
 

@@ -3,7 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { column } from "@/theme";
 
 import TabButton from "./TabButton";
-import { TABS } from "./tabs";
+
+const TABS = [
+    { route: "index", name: "alarm", icon: "alarm" },
+    { route: "sleep", name: "sleep", icon: "moon" },
+    { route: "energy", name: "energy", icon: "sunny" },
+    { route: "profile", name: "profile", icon: "person" }
+];
 
 const TabBar = ({ state, navigation, insets }) => (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -7,7 +7,7 @@ import { useSelector } from "react-redux";
 import Pinned from "@/components/Shared/Pinned";
 
 import Banners from "./Banners";
-import PreparedTabs from "./PreparedTabs";
+import Standby from "./Standby";
 import TabBar from "./TabBar";
 import TabScene from "./TabScene";
 
@@ -22,9 +22,7 @@ const renderBar = (props) => (
         <TabBar {...props} />
     </Pinned>
 );
-const renderScene = ({ route, children }) => (
-    <TabScene route={route.name}>{children}</TabScene>
-);
+const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
 
 const TabFrame = () => {
     const { top } = useSafeAreaInsets();
@@ -38,13 +36,13 @@ const TabFrame = () => {
             <Pinned>
                 <Banners />
             </Pinned>
-            <PreparedTabs>
+            <Standby>
                 <Tabs
                     screenOptions={OPTIONS}
                     screenLayout={renderScene}
                     tabBar={renderBar}
                 />
-            </PreparedTabs>
+            </Standby>
         </View>
     );
 };

@@ -1,17 +1,20 @@
 import { useIsFocused } from "expo-router";
-import { use, useState } from "react";
+import { use, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
+
+import { ShownContext } from "@/components/Shared/OnceShown";
+import { useEver } from "@/hooks/useEver";
 
 import Boundary from "./Boundary";
 import Failure from "./Failure";
-import { PreparedContext } from "./PreparedTabs";
+import { StandbyContext } from "./Standby";
 
 /** Tabs are see-through, so one that is not chosen has to hide itself. */
-const TabScene = ({ route, children }) => {
+const TabScene = ({ children }) => {
     const focused = useIsFocused();
-    const wanted = use(PreparedContext).includes(route) || focused;
-    const [drawn, setDrawn] = useState(wanted);
-    if (wanted && !drawn) setDrawn(true);
+    const wanted = use(StandbyContext) || focused;
+    const drawn = useEver(wanted);
+    const shown = useDeferredValue(useEver(focused), false);
 
     return (
         <View
@@ -22,7 +25,9 @@ const TabScene = ({ route, children }) => {
                 !wanted && styles.unmeasured
             ]}
         >
-            <Boundary fallback={Failure}>{drawn && children}</Boundary>
+            <Boundary fallback={Failure}>
+                <ShownContext value={shown}>{drawn && children}</ShownContext>
+            </Boundary>
         </View>
     );
 };

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/Shared/Button";
@@ -7,6 +8,7 @@ import EmptyState from "@/components/Shared/EmptyState";
 import Group from "@/components/Shared/Group";
 import HistoryGate from "@/components/Shared/HistoryGate";
 import IconButton from "@/components/Shared/IconButton";
+import { ShownContext } from "@/components/Shared/OnceShown";
 import PremiumGate from "@/components/Shared/PremiumGate";
 import Screen from "@/components/Shared/Screen";
 import { useFeature } from "@/hooks/useFeature";
@@ -28,6 +30,7 @@ const SleepScreen = () => {
     const ready = useLateSelector(selectHistoryStatus) === "ready";
     const all = useLateSelector(selectNights);
     const visible = useLateSelector(selectVisibleNights);
+    const shown = use(ShownContext);
     const any = all.length > 0;
 
     const empty = (
@@ -71,7 +74,7 @@ const SleepScreen = () => {
                 renderItem: ({ item }) => <NightRow night={item} withStages={allowed} />,
                 initialNumToRender: 3,
                 maxToRenderPerBatch: 3,
-                windowSize: 3,
+                windowSize: shown ? 3 : 1,
                 ListHeaderComponent: any && allowed ? trends : null,
                 ListEmptyComponent: ready ? empty : null,
                 ListFooterComponent: rest
