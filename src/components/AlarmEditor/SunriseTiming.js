@@ -48,12 +48,12 @@ const SunriseTiming = ({ draft, onChange }) => {
                     onChange={(sunriseOffsetMin) => onChange({ sunriseOffsetMin })}
                 />
             </Card>
-            <Later>
-                <Card title={t("alarm.year.title")}>
-                    <YearCurve settings={drawn} />
+            <Card title={t("alarm.year.title")}>
+                <YearCurve settings={drawn} />
+                <Later>
                     <WakeLimits value={draft} onChange={onChange} />
-                </Card>
-            </Later>
+                </Later>
+            </Card>
         </>
     );
 };

@@ -97,21 +97,23 @@ const TimelineCard = ({ night, epochs: { status, value: packed } }) => {
                     />
                 </Later>
             </View>
-            <Legend
-                items={[
-                    { color: colors.text, label: t("sleep.timeline.movement") },
-                    ...SOUND_TYPES.filter((type) => night.sounds?.[`${type}Sec`]).map(
-                        (type) => ({
-                            color: colors.sounds[type],
-                            label: t(`sounds.types.${type}`)
-                        })
-                    ),
-                    timeline.gaps.length && {
-                        color: colors.gap,
-                        label: t("sleep.timeline.gap")
-                    }
-                ].filter(Boolean)}
-            />
+            <Later>
+                <Legend
+                    items={[
+                        { color: colors.text, label: t("sleep.timeline.movement") },
+                        ...SOUND_TYPES.filter((type) => night.sounds?.[`${type}Sec`]).map(
+                            (type) => ({
+                                color: colors.sounds[type],
+                                label: t(`sounds.types.${type}`)
+                            })
+                        ),
+                        timeline.gaps.length && {
+                            color: colors.gap,
+                            label: t("sleep.timeline.gap")
+                        }
+                    ].filter(Boolean)}
+                />
+            </Later>
         </Card>
     );
 };
