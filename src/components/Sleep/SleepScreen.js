@@ -22,6 +22,8 @@ import SnoringLink from "./SnoringLink";
 import StageSketch from "./StageSketch";
 import TrendCard from "./TrendCard";
 
+const ABOVE_THE_FOLD = 3;
+
 const addNight = () => router.push("/sleep/edit");
 
 const SleepScreen = () => {
@@ -70,11 +72,11 @@ const SleepScreen = () => {
                 <IconButton icon="add" label={t("sleep.editor.add")} onPress={addNight} />
             }
             list={{
-                data: visible,
+                data: shown ? visible : visible.slice(0, ABOVE_THE_FOLD),
                 renderItem: ({ item }) => <NightRow night={item} withStages={allowed} />,
-                initialNumToRender: 3,
+                initialNumToRender: 2 * ABOVE_THE_FOLD,
                 maxToRenderPerBatch: 3,
-                windowSize: shown ? 3 : 1,
+                windowSize: 3,
                 ListHeaderComponent: any && allowed ? trends : null,
                 ListEmptyComponent: ready ? empty : null,
                 ListFooterComponent: rest
