@@ -1,17 +1,17 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
 
 import ListCard from "@/components/Shared/ListCard";
 import Row from "@/components/Shared/Row";
-import { selectSnoreTrend } from "@/state/selectors/clipSelectors";
+import { useLateSelector } from "@/hooks/useLateSelector";
+import { selectHasSnoreTrend } from "@/state/selectors/clipSelectors";
 
 const SnoringLink = () => {
     const { t } = useTranslation();
-    const { nights } = useSelector(selectSnoreTrend);
+    const hasTrend = useLateSelector(selectHasSnoreTrend);
 
-    if (!nights.length) return null;
+    if (!hasTrend) return null;
     return (
         <ListCard>
             <Row

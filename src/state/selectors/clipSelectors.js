@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { snoreTrend } from "@/utils/sound/snoreTrend";
+import { hasSnoreTrend, snoreTrend } from "@/utils/sound/snoreTrend";
 
 import { selectToday } from "./deviceSelectors";
 import { selectHistoryStatus, selectNights } from "./nightSelectors";
@@ -16,6 +16,11 @@ export const selectIsNightGone = (state, id) =>
     state.session?.id !== id &&
     selectHistoryStatus(state) === "ready" &&
     !selectNightIds(state).has(id);
+
+export const selectHasSnoreTrend = createSelector(
+    [selectSleepDays, selectToday],
+    hasSnoreTrend
+);
 
 export const selectSnoreTrend = createSelector(
     [selectSleepDays, selectToday],

@@ -17,6 +17,9 @@ const heardNights = (sleepDays, today, dayCount) =>
             db: sounds.snoreDb
         }));
 
+export const hasSnoreTrend = (sleepDays, today) =>
+    heardNights(sleepDays, today, TREND_DAYS).length > 0;
+
 const averagesOf = (nights) => ({
     count: nights.length,
     minutes: mean(nights.map(({ minutes }) => minutes)),
