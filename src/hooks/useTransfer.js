@@ -16,7 +16,7 @@ import { useServices } from "./useServices";
 /**
  * Runs one backup, export or import at a time. `view` is null, `{ working: step }` while
  * it works, and then `{ imported }`, `{ backup, preview }` or `{ step, error }`. Progress
- * goes straight to `barRef`, so that it does not redraw the screen.
+ * and later steps go straight to `barRef`, so that they do not redraw the screen.
  */
 export const useTransfer = () => {
     const dispatch = useDispatch();
@@ -32,12 +32,12 @@ export const useTransfer = () => {
         const job = { step: "reading" };
         const onProgress = (share) => {
             if (current.current !== job) throw new Refusal("cancelled");
-            barRef.current?.setShare(share);
+            barRef.current?.show({ step: job.step, share });
         };
         const begin = (step) => {
-            onProgress(0);
             job.step = step;
-            setView({ working: step });
+            onProgress(0);
+            if (!barRef.current) setView({ working: step });
         };
         current.current = job;
         const outcome = await work(begin, onProgress).catch((error) => ({

@@ -8,10 +8,10 @@ import Progress from "@/components/Shared/Progress";
 import Row from "@/components/Shared/Row";
 import { colors, space } from "@/theme";
 
-const JobProgress = ({ ref, step, onCancel }) => {
+const JobProgress = ({ ref, firstStep, onCancel }) => {
     const { t } = useTranslation();
-    const [share, setShare] = useState(0);
-    useImperativeHandle(ref, () => ({ setShare }), []);
+    const [{ step, share }, show] = useState({ step: firstStep, share: 0 });
+    useImperativeHandle(ref, () => ({ show }), []);
 
     const title = t(`transfer.working.${step}`);
     const control =

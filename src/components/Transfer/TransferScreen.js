@@ -24,7 +24,9 @@ const TransferScreen = () => {
             title={t("transfer.title")}
             back="/profile"
             footer={
-                busy && <JobProgress ref={barRef} step={view.working} onCancel={close} />
+                busy && (
+                    <JobProgress ref={barRef} firstStep={view.working} onCancel={close} />
+                )
             }
         >
             <Text tone="muted">{t("transfer.intro")}</Text>
