@@ -19,6 +19,15 @@ export const TAG_MAX = 40;
 
 const score = orNull(whole(0, 100));
 
+export const Sounds = v.object({
+    // Live audio, so that a night barely heard never reads as a quiet one.
+    heardSec: orNull(whole(0)),
+    snoreSec: whole(0),
+    talkSec: orNull(whole(0)),
+    noiseSec: orNull(whole(0)),
+    snoreDb: orNull(between(-200, 200))
+});
+
 export const Session = v.object({
     id,
     kind: v.optional(v.picklist(["night", "nap"]), "night"),
@@ -49,16 +58,7 @@ export const Session = v.object({
 
     micUsed: flag(false),
     // Every event, clipped or not; null when nothing listened for them.
-    sounds: orNull(
-        v.object({
-            // Live audio, so that a night barely heard never reads as a quiet one.
-            heardSec: orNull(whole(0)),
-            snoreSec: whole(0),
-            talkSec: orNull(whole(0)),
-            noiseSec: orNull(whole(0)),
-            snoreDb: orNull(between(-200, 200))
-        })
-    )
+    sounds: orNull(Sounds)
 });
 
 /** The Session in progress. It has an `end` only for the moment that it takes to file it. */

@@ -12,6 +12,7 @@ export const plainDigits = (cell) =>
 
 /** A number with either decimal mark, grouped or not. Null for anything else. */
 export const readNumber = (cell) => {
+    if (PLAIN.test(cell)) return Number(cell);
     const text = plainDigits(cell)
         .replace(/[\s'’]/g, "")
         .replace(/^−|^\((.*)\)$/, "-$1");

@@ -21,16 +21,16 @@ export const readHeader = (cells) => {
         [columns.start, columns.end, marks].every((names) => find(names) >= 0)
     );
     if (!format) return null;
-    const places = Object.entries(format.columns).map(([key, names]) => [
+    const places = Object.entries(format.columns).map(([key, names]) => ({
         key,
-        find(names)
-    ]);
+        place: find(names)
+    }));
     return { format, places, cells };
 };
 
 export const repeats = (header, cells) =>
     header.places.every(
-        ([, place]) => place >= 0 && cells[place] === header.cells[place]
+        ({ place }) => place >= 0 && cells[place] === header.cells[place]
     );
 
 /** The first header, below any title rows, with the `delimiter` that reveals it. */
@@ -51,6 +51,6 @@ export const findHeader = (text) => {
 /** A row's cells under its format's own keys; a column that is absent reads as empty. */
 export const pickCells = ({ places }, cells) => {
     const row = {};
-    for (const [key, place] of places) row[key] = cells[place]?.trim() ?? "";
+    for (const { key, place } of places) row[key] = cells[place]?.trim() ?? "";
     return row;
 };

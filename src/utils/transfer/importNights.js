@@ -59,7 +59,7 @@ export const importNights = async (text, phone, onProgress) => {
             { id, span },
             phone
         );
-        added.add(night);
+        added.add(night, span);
         result.nights.push(night);
         if (isShortened) result.shortened++;
         if (isStripped) result.stripped++;

@@ -1,6 +1,7 @@
+import { sleepWindowOf } from "@/utils/energy/scores";
 import { exclusionOf } from "@/utils/sleep/sleepDays";
 import { overlapOf } from "@/utils/sun/solarNight";
-import { DAY, MINUTE, toMs } from "@/utils/time/units";
+import { DAY, MINUTE } from "@/utils/time/units";
 
 const SAME_SLEEP_OVERLAP = 30 * MINUTE;
 
@@ -14,13 +15,13 @@ export const indexNights = (nights) => {
     const someNear = (span, test) =>
         [-1, 0, 1].some((step) => startingOn(dayOf(span) + step).some(test));
 
-    const add = (night) => {
-        const span = { start: toMs(night.start), end: toMs(night.end), night };
+    const add = (night, { start, end }) => {
+        const span = { start, end, night };
         if (!days.has(dayOf(span))) days.set(dayOf(span), []);
         days.get(dayOf(span)).push(span);
         ids.add(night.id);
     };
-    nights.forEach(add);
+    nights.forEach((night) => add(night, sleepWindowOf(night)));
 
     return {
         add,

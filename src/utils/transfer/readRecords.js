@@ -12,10 +12,9 @@ const RECORDS_MAX = 50_000;
  */
 export const readRecords = async (fileText, onProgress) => {
     const { format, places, delimiter } = findHeader(fileText);
-    const tidy = (block) => {
-        const lines = block.replace(/\r\n?/g, "\n");
-        return format.narrow?.(lines, places) ?? lines;
-    };
+    const unread = format.unreadTail?.(places, delimiter);
+    const tidy = (block) =>
+        (unread ? block.replace(unread, "$1") : block).replace(/\r\n?/g, "\n");
     const text = await mapBlocks(fileText, tidy, part(onProgress, 0, 0.2));
     const records = [];
     const refused = [];

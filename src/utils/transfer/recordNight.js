@@ -1,7 +1,9 @@
-import { NOTE_MAX, TAG_MAX } from "@/utils/model/night";
-import { finishNight } from "@/utils/sleep/finishNight";
+import * as v from "valibot";
+
+import { NOTE_MAX, Sounds, TAG_MAX } from "@/utils/model/night";
+import { assembleNight, minutesInBed } from "@/utils/sleep/assembleNight";
 import { offeredTags } from "@/utils/sleep/tags";
-import { DAY, MINUTE, SECOND, toIso } from "@/utils/time/units";
+import { DAY, SECOND, toIso } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";
 
 import { UNREADABLE_LETTER } from "./fileText";
@@ -9,9 +11,11 @@ import { withOwnFields } from "./ownFields";
 import { Refusal, quoted } from "./refusal";
 
 const TAGS_MAX = 50;
-const BUILT_IN_TAGS = offeredTags([]);
+const BUILT_IN_TAGS = new Set(offeredTags([]));
+const NO_SOUNDS = v.getDefaults(Sounds);
 
-const asBuiltIn = (tag) => BUILT_IN_TAGS.find((own) => own === tag.toLowerCase()) ?? tag;
+const asBuiltIn = (tag) =>
+    BUILT_IN_TAGS.has(tag.toLowerCase()) ? tag.toLowerCase() : tag;
 
 /** A night slept abroad, or left running for days, is not held against the sun at home. */
 const placeOf = ({ start, end, zone }, { settings, zone: deviceZone }) => {
@@ -34,21 +38,21 @@ const wordsOf = ({ note = "", tags = [] }) => {
     };
 };
 
+const isGarbled = (text) => text.includes(UNREADABLE_LETTER);
+
 /** A night is not stored with garbled words, since a second import could not mend them. */
 const checkLetters = ({ note = "", tags = [] }) => {
-    const garbled = [...note.split(/\s/), ...tags].find((word) =>
-        word.includes(UNREADABLE_LETTER)
-    );
+    const garbled = (isGarbled(note) ? note.split(/\s/) : tags).find(isGarbled);
     if (garbled) throw new Refusal("notUtf8", quoted(garbled));
 };
 
-const measuresOf = ({ asleepMin = null, awakeMin, snoreSec = null }, { start, end }) => {
-    const inBedMin = Math.round((end - start) / MINUTE);
+const measuresOf = ({ asleepMin = null, awakeMin, snoreSec = null }, span) => {
+    const inBedMin = minutesInBed(span);
     const reported = awakeMin ? Math.max(0, inBedMin - awakeMin) : asleepMin;
-    const listened = snoreSec !== null && snoreSec * SECOND <= end - start;
+    const listened = snoreSec !== null && snoreSec * SECOND <= span.end - span.start;
     return {
         reportedAsleepMin: reported === null ? null : Math.min(reported, inBedMin),
-        sounds: listened ? { snoreSec } : null
+        sounds: listened ? { ...NO_SOUNDS, snoreSec } : null
     };
 };
 
@@ -56,18 +60,21 @@ const measuresOf = ({ asleepMin = null, awakeMin, snoreSec = null }, { start, en
 export const recordToNight = (record, { id, span }, phone) => {
     checkLetters(record);
     const { note, tags } = wordsOf(record);
-    const { night } = finishNight({
-        id,
-        origin: "imported",
-        state: "done",
-        start: toIso(span.start),
-        end: toIso(span.end),
-        zone: span.zone,
-        note: note.slice(0, NOTE_MAX),
-        tags,
-        ...placeOf(span, phone),
-        ...measuresOf(record, span)
-    });
+    const night = assembleNight(
+        {
+            id,
+            origin: "imported",
+            state: "done",
+            start: toIso(span.start),
+            end: toIso(span.end),
+            zone: span.zone,
+            note: note.slice(0, NOTE_MAX),
+            tags,
+            ...placeOf(span, phone),
+            ...measuresOf(record, span)
+        },
+        span
+    );
     return {
         ...(record.own ? withOwnFields(night, record.own) : { night }),
         isShortened: note.length > NOTE_MAX

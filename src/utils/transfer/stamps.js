@@ -1,3 +1,5 @@
+import { lruMemoize } from "@reduxjs/toolkit";
+
 import { DAY, DAY_MIN, MINUTE } from "@/utils/time/units";
 
 import { plainDigits, readNumber } from "./cells";
@@ -11,6 +13,8 @@ const STAMP_MAX_CHARS = 60;
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const CLOCK =
     /^(.+?)(?:t|,? at |,? |,)(\d\d?)[:.](\d\d)(?:[:.](\d\d(?:[.,]\d+)?))? ?(?:([ap])\.? ?m\.?)? ?(z|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?$/;
+const NO_VALUE = /^[-–—]?$/;
+const ODD_SPACE = /\s\s+|[^\S ]/g;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const DATE_PARTS = /\d+|[a-z]{3,}/g;
 // With fewer than eight digits left, epoch milliseconds are minutes or hours out.
@@ -48,9 +52,12 @@ const readDays = (text) => {
     return [toDay(third, second, first), toDay(third, first, second), yearFirst];
 };
 
+// A row's times share a date or two, with each other and with the next row's.
+const readDaysOnce = lruMemoize(readDays, { maxSize: 3 });
+
 const fromClock = (match) => {
     const [, date, hours, minutes, fullSeconds = "0", half, utc, sign, ...ahead] = match;
-    const days = readDays(date);
+    const days = readDaysOnce(date);
     const seconds = Number(fullSeconds.replace(",", "."));
     const hour = half ? (hours % 12) + (half === "p" ? 12 : 0) : Number(hours);
     const minute = hour * 60 + Number(minutes) + seconds / 60;
@@ -77,10 +84,10 @@ const fromNumber = (number) => {
 
 /** Reads a date and time as apps and spreadsheets spell them, or throws a Refusal. */
 export const readStamp = (cell) => {
-    if (/^[-–—]?$/.test(cell)) throw new Refusal("missingTime");
+    if (NO_VALUE.test(cell)) throw new Refusal("missingTime");
     const text = plainDigits(cell.slice(0, STAMP_MAX_CHARS))
         .toLowerCase()
-        .replace(/\s+/g, " ");
+        .replace(ODD_SPACE, " ");
     if (ROUNDED.test(text)) throw new Refusal("roundedTime", quoted(cell));
     const clock = CLOCK.exec(text);
     const stamp = clock ? fromClock(clock) : fromNumber(readNumber(text));

@@ -1,11 +1,12 @@
+import fc from "fast-check";
 import { strToU8, zipSync } from "fflate";
+import Papa from "papaparse";
 
 import { sleepAsAndroidExport } from "../../support/exportFiles";
 import { NOW, importFile, pleesFile } from "./support";
 
-const csv = strToU8(
-    sleepAsAndroidExport({ count: 120, now: NOW, zone: "Europe/London" })
-);
+const HISTORY = { count: 300, now: NOW, zone: "Europe/London" };
+const csv = strToU8(sleepAsAndroidExport(HISTORY));
 
 /** A zip whose table of contents gives its one file another unpacked size. */
 const zipClaiming = (size) => {
@@ -23,7 +24,7 @@ test("a zip gives the same nights as the export inside it", async () => {
         "__MACOSX/backup/._sleep-export.csv": strToU8("x")
     });
     const plain = await importFile(csv);
-    expect(plain.nights).toHaveLength(120);
+    expect(plain.nights).toHaveLength(HISTORY.count);
     expect(await importFile(zip)).toEqual(plain);
 });
 
@@ -44,6 +45,37 @@ test("notes of many lines and wide characters survive the cuts between slices", 
     });
     const { nights } = await importFile(pleesFile(rows));
     expect(nights.map((night) => night.note)).toEqual(rows.map(() => note));
+});
+
+test("passing over movement columns costs no comment a letter", async () => {
+    const rows = Papa.parse(sleepAsAndroidExport({ ...HISTORY, count: 3 })).data;
+    const pieces = ['"', "\n", "a", ...[...",;\t|"].map((mark) => `1${mark}`.repeat(20))];
+    const anyComment = fc.string({ unit: fc.constantFrom(...pieces) });
+    const anyWidth = fc.integer({ min: 14, max: 24 });
+    const anySaving = fc.record({
+        delimiter: fc.constantFrom(...",;\t|"),
+        newline: fc.constantFrom("\n", "\r\n", "\r"),
+        quotes: fc.boolean()
+    });
+    await fc.assert(
+        fc.asyncProperty(
+            anyComment,
+            anyWidth,
+            anySaving,
+            async (comment, width, saving) => {
+                const edited = rows.with(
+                    1,
+                    rows[1].slice(0, width).with(rows[0].indexOf("Comment"), comment)
+                );
+                const { nights } = await importFile(Papa.unparse(edited, saving));
+                expect(nights.map(({ note }) => note)).toEqual([
+                    comment.trim(),
+                    "Woke once",
+                    "Woke once"
+                ]);
+            }
+        )
+    );
 });
 
 test.each([

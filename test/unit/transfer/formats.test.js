@@ -1,6 +1,10 @@
+import fc from "fast-check";
+import * as v from "valibot";
+
+import { Night } from "@/utils/model/night";
 import { groupSleepDays } from "@/utils/sleep/sleepDays";
 
-import { importFile, reasons, sleepCycleFile, spans } from "./support";
+import { anyZone, importFile, reasons, sleepCycleFile, spans } from "./support";
 
 describe("Sleep as Android", () => {
     const record = (fields) => {
@@ -32,6 +36,27 @@ describe("Sleep as Android", () => {
             "2026-05-11T22:41/2026-05-12T05:41",
             "2026-05-12T23:05/2026-05-13T07:00"
         ]);
+    });
+
+    test("whatever its cells hold, a night is one that storage reads back", async () => {
+        const anyFigure = fc.oneof(
+            fc.double().map(String),
+            fc.integer({ min: -999, max: 99_999 }),
+            fc.stringMatching(/^[\d.,e()-]{0,6}$/)
+        );
+        const anyFields = fc.record({
+            Tz: anyZone,
+            Hours: anyFigure,
+            Snore: anyFigure,
+            LenAdjust: anyFigure,
+            Comment: fc.stringMatching(/^(#?\w{0,45} ){0,60}$/, { size: "max" })
+        });
+        await fc.assert(
+            fc.asyncProperty(anyFields, async (fields) => {
+                const night = await nightOf(fields);
+                expect(v.parse(Night, night)).toStrictEqual(night);
+            })
+        );
     });
 
     test("a comment becomes a note and tags", async () => {

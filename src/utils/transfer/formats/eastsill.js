@@ -18,7 +18,7 @@ const ROWS_PER_SLICE = 25;
 
 const toLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
 
-const unguard = (cell) => (FORMULA.test(cell) ? cell.replace(/^'/, "") : cell);
+const unguard = (cell) => (cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell);
 
 const toCells = (night) => {
     const { summary, sounds, zone } = night;

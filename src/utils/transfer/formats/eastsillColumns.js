@@ -24,7 +24,10 @@ const yesNo = {
 };
 const list = {
     write: (items) => Papa.unparse([items]),
-    read: (cell) => splitLine(cell, ",").map((item) => item.trim())
+    read: (cell) =>
+        (cell.includes('"') ? splitLine(cell, ",") : cell.split(",")).map((item) =>
+            item.trim()
+        )
 };
 const time = {
     write: (iso, zone) => {

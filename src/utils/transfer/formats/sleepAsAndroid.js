@@ -6,8 +6,20 @@ const EPOCH_MS_MIN = 1e11;
 // Marks a night typed in by hand, while "-1" is one minute awake.
 const NOT_MEASURED = "-1.0";
 
-const NAMED_COLUMNS_MAX = 16;
-const MOVEMENT_TAIL = new RegExp(`((?:,"[\\w:.-]+"){${NAMED_COLUMNS_MAX}}).*`, "g");
+const NAMED_COLUMNS = 15;
+
+/** Matches a row that goes on with figures after its named columns, and captures those. */
+const wideRow = (delimiter) => {
+    const mark = `[${delimiter}]`;
+    // A header, an Id, or the empty cells before noise levels: never a line of a comment.
+    const opening = `"?(?:Id"?${mark}|\\d{12}|\\d[.,]\\d+E)|${mark}{13}`;
+    const cell = `(?:(?:"[^"]*")+|[^"\\r\\n${delimiter}]*)${mark}`;
+    const figure = `"?[\\d:.E-]*"?${mark}`;
+    return new RegExp(
+        `^(?=${opening})((?:${cell}){${NAMED_COLUMNS}})(?:${figure}){4}.*`,
+        "gm"
+    );
+};
 
 const isTag = (word) => /^#[^#]/.test(word);
 
@@ -37,10 +49,8 @@ export const sleepAsAndroid = {
     // A record can be followed by a line of noise levels, which starts with empty cells.
     isFiller: (row) => !(row.id || row.zone || row.start || row.end),
     // Nine tenths of a file are movements and events, which are quicker cut than parsed.
-    narrow: (lines, places) =>
-        places.every(([, place]) => place < NAMED_COLUMNS_MAX)
-            ? lines.replace(MOVEMENT_TAIL, "$1")
-            : lines,
+    unreadTail: (places, delimiter) =>
+        places.every(({ place }) => place < NAMED_COLUMNS) && wideRow(delimiter),
     read: (row) => {
         const id = readNumber(row.id);
         const roughStart = id > EPOCH_MS_MIN ? id : null;
