@@ -4,7 +4,8 @@ import * as v from "valibot";
 import { createI18n } from "@/locales";
 import { Settings } from "@/utils/model/settings";
 import { isZone } from "@/utils/time/zone";
-import { checkSize, readText } from "@/utils/transfer/fileText";
+import { checkSize } from "@/utils/transfer/fileSize";
+import { readBlocks } from "@/utils/transfer/fileText";
 import { importNights } from "@/utils/transfer/importNights";
 import { Refusal, wordRefusal } from "@/utils/transfer/refusal";
 
@@ -14,8 +15,8 @@ const unwatched = () => {};
 const importFile = async (file, zone) => {
     checkSize(statSync(file).size);
     const phone = { nights: [], settings: v.parse(Settings, {}), zone, now: Infinity };
-    const text = await readText(readFileSync(file), unwatched);
-    const { nights, duplicates, refused } = await importNights(text, phone, unwatched);
+    const blocks = await readBlocks(readFileSync(file), unwatched);
+    const { nights, duplicates, refused } = await importNights(blocks, phone, unwatched);
     return {
         nights: nights.map(({ start, end }) => ({ start, end })),
         duplicates,

@@ -1,3 +1,4 @@
+import { Zip, ZipDeflate } from "fflate";
 import moment from "moment-timezone";
 
 import { range } from "@/utils/numbers";
@@ -47,4 +48,17 @@ export const sleepAsAndroidExport = ({ count, now, zone }) => {
     return `${range(1, count + 1)
         .flatMap(record)
         .join("\n")}\n`;
+};
+
+/** A zip as Android writes one, with each file's sizes after its bytes. */
+export const streamedZip = (files, options) => {
+    const chunks = [];
+    const zip = new Zip((error, chunk) => chunks.push(chunk));
+    for (const [name, bytes] of Object.entries(files)) {
+        const entry = new ZipDeflate(name, options);
+        zip.add(entry);
+        entry.push(bytes, true);
+    }
+    zip.end();
+    return Buffer.concat(chunks);
 };

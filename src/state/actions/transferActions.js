@@ -1,7 +1,8 @@
 import { PackedEpochs } from "@/utils/sleep/epochCodec";
 import { dayToDate } from "@/utils/time/calendar";
 import { isBackup, readBackup, writeBackup } from "@/utils/transfer/backupFile";
-import { checkSize, readText } from "@/utils/transfer/fileText";
+import { checkSize } from "@/utils/transfer/fileSize";
+import { readBlocks } from "@/utils/transfer/fileText";
 import { writeCsv } from "@/utils/transfer/formats/eastsill";
 import { importNights } from "@/utils/transfer/importNights";
 import { mergeBackup } from "@/utils/transfer/mergeBackup";
@@ -88,11 +89,11 @@ export const shareSpreadsheet = (onProgress) => async (dispatch) => {
 export const openFile = (file, onProgress) => async (dispatch) => {
     checkSize(file.size);
     const progress = paced(onProgress);
-    const text = await readText(await file.read(), part(progress, 0, 0.2));
+    const blocks = await readBlocks(await file.read(), part(progress, 0, 0.2));
     const rest = part(progress, 0.2, 1);
     const phone = await dispatch(readPhone());
-    if (!isBackup(text)) return { imported: await importNights(text, phone, rest) };
-    const backup = await readBackup(text, rest);
+    if (!isBackup(blocks)) return { imported: await importNights(blocks, phone, rest) };
+    const backup = await readBackup(blocks, rest);
     return { backup, preview: mergeBackup(backup, phone) };
 };
 

@@ -57,11 +57,12 @@ export const writeBackup = async (phone, records, onProgress) => {
     return strToU8(`${head.slice(0, -1)},"nights":[\n${lines.join(",\n")}\n]}\n`);
 };
 
-export const isBackup = (text) => /^\s*\{/.test(text);
+export const isBackup = (blocks) =>
+    /^\s*\{/.test(blocks.find((block) => block.trim()) ?? "");
 
 /** Checks a backup whole. One bad value refuses it, so a restore is never partial. */
-export const readBackup = async (text, onProgress) => {
-    const file = parseJson(text);
+export const readBackup = async (blocks, onProgress) => {
+    const file = parseJson(blocks.join(""));
     if (file.format !== FORMAT) throw new Refusal("unknownFormat");
     if (file.version > VERSION) {
         throw new Refusal("newerBackup", { version: Number(file.version) });

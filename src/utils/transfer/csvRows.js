@@ -5,17 +5,6 @@ const SLICE_CHARS = 32 * 1024;
 
 const afterLine = (text, from) => text.indexOf("\n", from) + 1 || text.length;
 
-/** Rewrites a text a block of whole lines at a time. */
-export const mapBlocks = async (text, change, onProgress) => {
-    const blocks = [];
-    for (let from = 0, to; from < text.length; from = to) {
-        to = afterLine(text, from + SLICE_CHARS);
-        blocks.push(change(text.slice(from, to)));
-        await onProgress(to / text.length);
-    }
-    return blocks.join("");
-};
-
 export const splitLine = (line, delimiter) =>
     Papa.parse(line, { delimiter, newline: "\n" }).data[0] ?? [];
 

@@ -34,8 +34,11 @@ export const repeats = (header, cells) =>
     );
 
 /** The first header, below any title rows, with the `delimiter` that reveals it. */
-export const findHeader = (text) => {
-    const lines = text.slice(0, HEAD_CHARS).split(/[\r\n]/);
+export const findHeader = (blocks) => {
+    const head = blocks.reduce((text, block) =>
+        text.length < HEAD_CHARS ? text + block : text
+    );
+    const lines = head.slice(0, HEAD_CHARS).split(/[\r\n]/);
     const filled = lines.filter((line) => line.trim());
     for (const line of filled.slice(0, HEAD_LINES)) {
         for (const delimiter of DELIMITERS) {

@@ -20,9 +20,9 @@ const SLEEPS_A_DAY_MAX = 40;
  * Reads an export for a `phone` of `{ nights, settings, zone, now }`. Each record ends up
  * in `nights` (to add), in the count of `duplicates`, or in `refused` with its line.
  */
-export const importNights = async (text, phone, onProgress) => {
+export const importNights = async (blocks, phone, onProgress) => {
     const { source, records, refused } = await readRecords(
-        text,
+        blocks,
         part(onProgress, 0, 0.4)
     );
     const order = settleDateOrder(records);

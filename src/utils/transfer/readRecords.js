@@ -1,21 +1,30 @@
-import { eachRow, mapBlocks } from "./csvRows";
+import { eachRow } from "./csvRows";
 import { findHeader, pickCells, readHeader, repeats } from "./header";
 import { Refusal, tryRecord } from "./refusal";
-import { part } from "./slices";
+import { inSlices, part } from "./slices";
 import { readStamp } from "./stamps";
 
 const RECORDS_MAX = 50_000;
+
+/** One text with LF line ends, less whatever its format never reads. */
+const joinNeeded = async (blocks, { format, places, delimiter }, onProgress) => {
+    const unread = format.unreadTail?.(places, delimiter);
+    const needed = [];
+    const keep = (index) => {
+        const lines = unread ? blocks[index].replace(unread, "$1") : blocks[index];
+        needed.push(lines.replace(/\r\n?/g, "\n"));
+    };
+    await inSlices(blocks.length, 1, keep, onProgress);
+    return needed.join("");
+};
 
 /**
  * Recognises an export and reads it into `{ source, records, refused }`. A record is its
  * line, the stamps of its start and end, and whatever else its format's `read` gives.
  */
-export const readRecords = async (fileText, onProgress) => {
-    const { format, places, delimiter } = findHeader(fileText);
-    const unread = format.unreadTail?.(places, delimiter);
-    const tidy = (block) =>
-        (unread ? block.replace(unread, "$1") : block).replace(/\r\n?/g, "\n");
-    const text = await mapBlocks(fileText, tidy, part(onProgress, 0, 0.2));
+export const readRecords = async (blocks, onProgress) => {
+    const first = findHeader(blocks);
+    const text = await joinNeeded(blocks, first, part(onProgress, 0, 0.2));
     const records = [];
     const refused = [];
     let header = null;
@@ -43,7 +52,7 @@ export const readRecords = async (fileText, onProgress) => {
         );
     };
 
-    await eachRow(text, delimiter, visit, part(onProgress, 0.2, 1));
+    await eachRow(text, first.delimiter, visit, part(onProgress, 0.2, 1));
     if (!header) throw new Refusal("unknownFormat");
-    return { source: format.name, records, refused };
+    return { source: first.format.name, records, refused };
 };

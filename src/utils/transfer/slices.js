@@ -22,3 +22,12 @@ export const eachInSlices = (items, visit, onProgress) =>
         (from, to) => items.slice(from, to).forEach((item) => visit(item)),
         onProgress
     );
+
+/** Calls `take(chunk, isLast)` over some bytes. */
+export const eachChunk = (bytes, size, take, onProgress) =>
+    inSlices(
+        bytes.length,
+        size,
+        (from, to) => take(bytes.subarray(from, to), to === bytes.length),
+        onProgress
+    );

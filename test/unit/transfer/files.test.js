@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { strToU8, zipSync } from "fflate";
 import Papa from "papaparse";
 
-import { sleepAsAndroidExport } from "../../support/exportFiles";
+import { sleepAsAndroidExport, streamedZip } from "../../support/exportFiles";
 import { NOW, importFile, pleesFile } from "./support";
 
 const HISTORY = { count: 300, now: NOW, zone: "Europe/London" };
@@ -26,6 +26,16 @@ test("a zip gives the same nights as the export inside it", async () => {
     const plain = await importFile(csv);
     expect(plain.nights).toHaveLength(HISTORY.count);
     expect(await importFile(zip)).toEqual(plain);
+});
+
+test("packed bytes that look like the end of an entry do not end it", async () => {
+    const note = "PK\x07\x08 PK\x01\x02";
+    const files = {
+        "ältere.zip": zipSync({ "sleep-export.csv": csv }, { level: 0 }),
+        "sleep-export.csv": strToU8(pleesFile([[NOW - 25_000_000, NOW, note]]))
+    };
+    const { nights } = await importFile(streamedZip(files, { level: 0 }));
+    expect(nights.map((night) => night.note)).toEqual([note]);
 });
 
 test("progress rises in small steps to the end", async () => {

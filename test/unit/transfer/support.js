@@ -3,7 +3,7 @@ import { strToU8 } from "fflate";
 import * as v from "valibot";
 
 import { Settings } from "@/utils/model/settings";
-import { readText } from "@/utils/transfer/fileText";
+import { readBlocks } from "@/utils/transfer/fileText";
 import { importNights } from "@/utils/transfer/importNights";
 
 import { makeSampleNights } from "../../../dev/sampleNights";
@@ -15,7 +15,7 @@ export const unwatched = () => {};
 /** Imports text or bytes into a phone in London, which is empty unless told otherwise. */
 export const importFile = async (file, phone = {}, onProgress = unwatched) =>
     importNights(
-        await readText(typeof file === "string" ? strToU8(file) : file, unwatched),
+        await readBlocks(typeof file === "string" ? strToU8(file) : file, unwatched),
         {
             nights: [],
             settings: v.parse(Settings, LONDON),

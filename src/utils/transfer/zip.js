@@ -1,0 +1,77 @@
+import { Inflate, strFromU8, unzipSync } from "fflate";
+
+import { sum } from "@/utils/numbers";
+
+import { checkSize } from "./fileSize";
+import { Refusal } from "./refusal";
+import { eachChunk } from "./slices";
+
+// Deflate packs up to a thousand to one, so a chunk is kept small.
+const CHUNK_BYTES = 16 * 1024;
+const ENTRY_SIGNATURE = 0x04034b50;
+const UTF8_NAME = 0x800;
+
+export const isZip = (bytes) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 0x09;
+
+/** Reads only the zip's table of contents. */
+const listEntries = (bytes) => {
+    const entries = [];
+    unzipSync(bytes, { filter: (entry) => !entries.push(entry) });
+    return entries;
+};
+
+const chooseExport = (entries) => {
+    const tables = entries.filter(({ name }) => /(^|\/)[^./][^/]*\.csv$/i.test(name));
+    const named = tables.filter(({ name }) => /(^|\/)sleep-export\.csv$/i.test(name));
+    const found = named.length ? named : tables;
+    if (found.length !== 1) throw new Refusal(found.length ? "manyTables" : "noTable");
+    return found[0];
+};
+
+/**
+ * Steps from entry to entry by their listed sizes. Android writes none in an entry's own
+ * header, so fflate's `Unzip` would end it at any packed bytes that look like a signature.
+ */
+const packedBytesOf = (wanted, bytes, entries) => {
+    const sizes = new Map(entries.map(({ name, size }) => [name, size]));
+    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    for (let at = 0; at >= 0; at = bytes.indexOf(bytes[0], at + 1)) {
+        if (view.getUint32(at, true) !== ENTRY_SIGNATURE) continue;
+        const [flags, nameLength, extraLength] = [6, 26, 28].map((offset) =>
+            view.getUint16(at + offset, true)
+        );
+        const nameEnd = at + 30 + nameLength;
+        const name = strFromU8(bytes.subarray(at + 30, nameEnd), !(flags & UTF8_NAME));
+        const start = nameEnd + extraLength;
+        const end = start + (sizes.get(name) ?? 0);
+        if (name === wanted) return bytes.subarray(start, end);
+        at = end - 1;
+    }
+    throw new Refusal("damagedZip");
+};
+
+/** Calls `take(chunk, isLast)` with the bytes of the one export in a zip. */
+export const unpackExport = async (bytes, take, onProgress) => {
+    try {
+        const entries = listEntries(bytes);
+        checkSize(sum(entries.map((entry) => entry.originalSize)));
+        const { name, compression, originalSize } = chooseExport(entries);
+        let left = originalSize;
+        const count = (chunk, isLast) => {
+            left -= chunk.length;
+            if (left < 0) throw new Refusal("damagedZip");
+            take(chunk, isLast);
+        };
+        const inflate = new Inflate(count);
+        const push = compression ? inflate.push.bind(inflate) : count;
+        await eachChunk(
+            packedBytesOf(name, bytes, entries),
+            CHUNK_BYTES,
+            push,
+            onProgress
+        );
+        if (left) throw new Refusal("damagedZip");
+    } catch (error) {
+        throw error instanceof Refusal ? error : new Refusal("damagedZip");
+    }
+};
