@@ -28,6 +28,7 @@ module.exports = defineConfig([
     {
         settings: { "import/resolver": { typescript: { project: "jsconfig.json" } } },
         rules: {
+            "import/named": "error",
             "import/no-named-as-default-member": "off",
             "import/no-restricted-paths": [
                 "error",
