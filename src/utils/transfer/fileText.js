@@ -16,13 +16,13 @@ export const readBlocks = async (bytes, onProgress) => {
     const decoder = new TextDecoder();
     const blocks = [];
     let rest = "";
-    const take = (chunk, isLast) => {
-        const text = decoder.decode(chunk, { stream: !isLast });
+    const take = (chunk) => {
+        const text = decoder.decode(chunk, { stream: true });
         const cut = text.lastIndexOf("\n") + 1;
         if (cut) blocks.push(rest + text.slice(0, cut));
         rest = cut ? text.slice(cut) : rest + text;
     };
     if (isZip(bytes)) await unpackExport(bytes, take, onProgress);
     else await eachChunk(bytes, CHUNK_BYTES, take, onProgress);
-    return [...blocks, rest];
+    return [...blocks, rest + decoder.decode()];
 };

@@ -23,11 +23,11 @@ export const eachInSlices = (items, visit, onProgress) =>
         onProgress
     );
 
-/** Calls `take(chunk, isLast)` over some bytes. */
+/** Calls `take(chunk)` over some bytes. */
 export const eachChunk = (bytes, size, take, onProgress) =>
     inSlices(
         bytes.length,
         size,
-        (from, to) => take(bytes.subarray(from, to), to === bytes.length),
+        (from, to) => take(bytes.subarray(from, to)),
         onProgress
     );
