@@ -7,7 +7,7 @@ import { DAY, SECOND, toIso } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";
 
 import { UNREADABLE_LETTER } from "./fileText";
-import { withOwnFields } from "./ownFields";
+import { ownNight } from "./ownNight";
 import { Refusal, quoted } from "./refusal";
 
 const TAGS_MAX = 50;
@@ -60,23 +60,20 @@ const measuresOf = ({ asleepMin = null, awakeMin, snoreSec = null }, span) => {
 export const recordToNight = (record, { id, span }, phone) => {
     checkLetters(record);
     const { note, tags } = wordsOf(record);
-    const night = assembleNight(
-        {
-            id,
-            origin: "imported",
-            state: "done",
-            start: toIso(span.start),
-            end: toIso(span.end),
-            zone: span.zone,
-            note: note.slice(0, NOTE_MAX),
-            tags,
-            ...placeOf(span, phone),
-            ...measuresOf(record, span)
-        },
-        span
-    );
-    return {
-        ...(record.own ? withOwnFields(night, record.own) : { night }),
-        isShortened: note.length > NOTE_MAX
+    const fields = {
+        id,
+        origin: "imported",
+        state: "done",
+        start: toIso(span.start),
+        end: toIso(span.end),
+        zone: span.zone,
+        note: note.slice(0, NOTE_MAX),
+        tags,
+        ...placeOf(span, phone),
+        ...measuresOf(record, span)
     };
+    const { night, isStripped } = record.own
+        ? ownNight(fields, span, record.own)
+        : { night: assembleNight(fields, span) };
+    return { night, isStripped, isShortened: note.length > NOTE_MAX };
 };

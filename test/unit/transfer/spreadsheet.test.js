@@ -1,9 +1,8 @@
 import fc from "fast-check";
 import { strFromU8 } from "fflate";
 import Papa from "papaparse";
-import * as v from "valibot";
 
-import { Night, NightSummary } from "@/utils/model/night";
+import { Night, NightSummary, Sounds } from "@/utils/model/night";
 import { finishNight } from "@/utils/sleep/finishNight";
 import { writeCsv } from "@/utils/transfer/formats/eastsill";
 import { COLUMNS } from "@/utils/transfer/formats/eastsillColumns";
@@ -25,7 +24,8 @@ const nightWith = (fields) =>
 
 const exported = async (...nights) => strFromU8(await writeCsv(nights, unwatched));
 const rowOf = async (night) =>
-    Papa.parse(await exported(night), { header: true }).data[0];
+    Papa.parse(await exported(night), { header: true, delimiter: ",", newline: "\r\n" })
+        .data[0];
 
 test("a row has local times with their offset, durations and scores, but no place", async () => {
     const night = nightWith({ reportedAsleepMin: 420 });
@@ -51,8 +51,8 @@ test.each(["=SUM(A1:A9)", "+44 20", "-2+3", "@home", "\t=1+1", "=1\n=2"])(
 );
 
 test("every field of a night has a column, except its coordinates", () => {
-    const fields = [Night, NightSummary, v.unwrap(Night.entries.sounds)].flatMap(
-        ({ entries }) => Object.keys(entries)
+    const fields = [Night, NightSummary, Sounds].flatMap(({ entries }) =>
+        Object.keys(entries)
     );
     const written = COLUMNS.flatMap(({ field, group }) => [field, group]);
     // "Time asleep" holds whichever of the two figures a night has.
@@ -110,6 +110,22 @@ test("a row keeps its figures when its time in bed is left out", async () => {
         nights: [{ reportedAsleepMin: 420, summary: night.summary }],
         stripped: 0
     });
+});
+
+test("scores whose columns were deleted come back from the other figures", async () => {
+    const summariesOf = (nights) => nights.map(({ summary }) => summary);
+    await fc.assert(
+        fc.asyncProperty(anyRecords, async (records) => {
+            const nights = records.map(({ night }) => night);
+            const rows = await Promise.all(nights.map(rowOf));
+            const columns = Object.keys(rows[0]).filter(
+                (title) => !title.endsWith("(0-100)")
+            );
+            const result = await importFile(Papa.unparse(rows, { columns }));
+            expect(summariesOf(result.nights)).toEqual(summariesOf(nights));
+        }),
+        { numRuns: 20 }
+    );
 });
 
 test.each(['"27,000"', "27.000", "27 000", "27000.0"])(
