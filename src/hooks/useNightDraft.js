@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 
 import { selectNow, selectZone } from "@/state/selectors/deviceSelectors";
-import { sleepWindowOf } from "@/utils/energy/scores";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { HOUR } from "@/utils/time/units";
 import { instantAt, localDay, localMinute } from "@/utils/time/zone";
 

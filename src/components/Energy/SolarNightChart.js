@@ -7,9 +7,10 @@ import TimeAxis from "@/components/Charts/TimeAxis";
 import Group from "@/components/Shared/Group";
 import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
-import { sleepWindowOf, solarWindowOf } from "@/utils/energy/scores";
+import { solarWindowOf } from "@/utils/energy/scores";
 import { linearScale } from "@/utils/numbers";
 import { hasPlace } from "@/utils/place/coordinates";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { timeTicks } from "@/utils/sleep/timeline";
 import { HOUR } from "@/utils/time/units";
 

@@ -14,8 +14,8 @@ import { colors } from "@/theme";
 import { SOUND_TYPES, STAGES } from "@/utils/model/night";
 import { linearScale } from "@/utils/numbers";
 import { epochAt } from "@/utils/sleep/epochCodec";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { nightTimeline } from "@/utils/sleep/timeline";
-import { toMs } from "@/utils/time/units";
 
 import Scrubber from "./Scrubber";
 import TimelinePlot, { plotHeight } from "./TimelinePlot";
@@ -46,7 +46,7 @@ const TimelineCard = ({ night, epochs: { status, value: packed } }) => {
     if (status === "failed") return <Notice warning body={t("sleep.timeline.failed")} />;
     if (!timeline?.curves.length) return null;
 
-    const [start, end] = [toMs(night.start), toMs(night.end)];
+    const { start, end } = sleepWindowOf(night);
     const margin = marginFor(t, night);
     const describe = (at) => {
         const time = format.time(at, night.zone);

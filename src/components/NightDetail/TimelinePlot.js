@@ -10,8 +10,8 @@ import Later from "@/components/Shared/Later";
 import SoundMarks from "@/components/Sounds/SoundMarks";
 import { useFormat } from "@/hooks/useFormat";
 import { colors } from "@/theme";
-import { sleepWindowOf } from "@/utils/energy/scores";
 import { linearScale } from "@/utils/numbers";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { timeTicks } from "@/utils/sleep/timeline";
 
 const LANES = ["awake", "rem", "light", "deep"];

@@ -7,8 +7,8 @@ import { clipsKey } from "@/state/storage/keys";
 import { colors } from "@/theme";
 import { SoundLog } from "@/utils/model/clip";
 import { SOUND_TYPES } from "@/utils/model/night";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { markedSpans } from "@/utils/sound/clipLog";
-import { toMs } from "@/utils/time/units";
 
 const LANE = 6;
 const NARROWEST = 3;
@@ -19,7 +19,7 @@ const SoundMarks = ({ night, x, y }) => {
     const { value: log } = useStored(clipsKey(night.id), SoundLog);
     if (!log) return null;
 
-    const [from, to] = [toMs(night.start), toMs(night.end)];
+    const { start: from, end: to } = sleepWindowOf(night);
     const spans = markedSpans(log).filter(({ start, end }) => end > from && start < to);
     const stroke = ({ type, start, end }) => {
         const left = x(Math.max(start, from));

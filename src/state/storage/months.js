@@ -2,6 +2,7 @@ import { toIso, toMs } from "@/utils/time/units";
 
 /** Nights are stored by the UTC month of their start, so a save rewrites one month. */
 export const monthAt = (ms) => toIso(ms).slice(0, 7);
+// An import asks thousands of times, and UTC text is quicker cut than parsed.
 export const monthOf = ({ start }) =>
     /^\d{4}-\d\d-.*Z$/.test(start) ? start.slice(0, 7) : monthAt(toMs(start));
 

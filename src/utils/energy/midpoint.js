@@ -1,9 +1,8 @@
 import { FULL_SLEEP_MIN } from "@/utils/sleep/sleepDays";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { wrapMinute } from "@/utils/time/calendar";
 import { MINUTE } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";
-
-import { sleepWindowOf } from "./scores";
 
 /** From falling asleep to getting up; from bedtime where the onset was not measured. */
 export const asleepWindowOf = (night) => {

@@ -1,4 +1,5 @@
 import { sleptMin } from "@/utils/sleep/sleepDays";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { overlapOf } from "@/utils/sun/solarNight";
 import { MINUTE, toMs } from "@/utils/time/units";
 
@@ -7,11 +8,6 @@ const DURATION_POINTS = 60;
 const AWAKENING_POINTS = 4;
 const SNOOZE_POINTS = 20;
 const DEEP_WAKE_POINTS = 30;
-
-export const sleepWindowOf = (night) => ({
-    start: toMs(night.start),
-    end: toMs(night.end)
-});
 
 /** Null for a night that was saved without a place. */
 export const solarWindowOf = ({ solarNightStart, solarNightEnd }) =>

@@ -3,12 +3,11 @@ import moment from "moment";
 import { range } from "@/utils/numbers";
 import { hasPlace } from "@/utils/place/coordinates";
 import { recentSleepDays } from "@/utils/sleep/sleepDays";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { sunAltitude } from "@/utils/sun/sunAltitude";
 import { sunDay } from "@/utils/sun/sunDay";
 import { DAY, DAY_MIN } from "@/utils/time/units";
 import { clockMinuteOn } from "@/utils/time/zone";
-
-import { sleepWindowOf } from "./scores";
 
 // A column runs from noon to noon. Its times count minutes from its date's midnight.
 export const NOON_MIN = DAY_MIN / 2;

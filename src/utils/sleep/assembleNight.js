@@ -4,12 +4,12 @@ import { scoreNight, solarWindowOf } from "@/utils/energy/scores";
 import { Night } from "@/utils/model/night";
 import { hasPlace } from "@/utils/place/coordinates";
 import { solarNightFor } from "@/utils/sun/solarNight";
-import { DAY, MINUTE, toIso } from "@/utils/time/units";
+import { DAY, toIso } from "@/utils/time/units";
+
+import { minutesInBed } from "./sleepWindow";
 
 // Copied once, because an object built key by key is slow to spread.
 const BLANK = { ...v.getDefaults(Night) };
-
-export const minutesInBed = ({ start, end }) => Math.round((end - start) / MINUTE);
 
 // A night from a spreadsheet has a solar night but no place, so it cannot follow to a new date.
 const hasLeftSolarNight = (fields, start, end) => {

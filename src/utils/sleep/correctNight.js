@@ -1,7 +1,8 @@
 import { sum } from "@/utils/numbers";
-import { MINUTE, toIso, toMs } from "@/utils/time/units";
+import { toIso, toMs } from "@/utils/time/units";
 
 import { finishNight } from "./finishNight";
+import { minutesInBed } from "./sleepWindow";
 import { isCovered } from "./stages";
 
 // Epochs can give these again, so only a night without epochs can lose them.
@@ -19,7 +20,7 @@ const OTHER_FIGURES = {
 const keptSummary = ({ start, summary }, span, isWhole) => {
     const { stageMinutes, stageAtAlarm, latencyMin } = summary;
     if (!stageMinutes) return summary;
-    const durationMin = Math.round((span.end - span.start) / MINUTE);
+    const durationMin = minutesInBed(span);
     return isWhole && isCovered(sum(Object.values(stageMinutes)), durationMin)
         ? { ...summary, latencyMin: span.start === toMs(start) ? latencyMin : null }
         : { staging: "none", stageAtAlarm };

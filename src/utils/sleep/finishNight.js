@@ -1,12 +1,12 @@
 import * as v from "valibot";
 
-import { sleepWindowOf } from "@/utils/energy/scores";
 import { Night } from "@/utils/model/night";
 import { range } from "@/utils/numbers";
 import { MINUTE, toMs } from "@/utils/time/units";
 
-import { assembleNight, minutesInBed } from "./assembleNight";
+import { assembleNight } from "./assembleNight";
 import { EPOCHS_MAX, packMinutes, unpackMinutes } from "./epochCodec";
+import { minutesInBed, sleepWindowOf } from "./sleepWindow";
 import { estimateStages, summariseStages } from "./stages";
 
 const stageEpochs = (packed, span, firstRingAt) => {

@@ -2,6 +2,8 @@ import { sum } from "@/utils/numbers";
 import { toMs } from "@/utils/time/units";
 import { localDay } from "@/utils/time/zone";
 
+import { sleepWindowOf } from "./sleepWindow";
+
 const SHORTEST_MIN = 30;
 const LONGEST_MIN = 16 * 60;
 export const FULL_SLEEP_MIN = 3 * 60;
@@ -31,7 +33,7 @@ const totalSleptMin = (sleeps) => {
     const minutes = [...sleeps]
         .sort((a, b) => toMs(a.start) - toMs(b.start))
         .map((night) => {
-            const [start, end] = [toMs(night.start), toMs(night.end)];
+            const { start, end } = sleepWindowOf(night);
             const fresh = end - Math.max(start, countedTo);
             countedTo = Math.max(countedTo, end);
             return fresh > 0 ? (sleptMin(night) * fresh) / (end - start) : 0;

@@ -1,6 +1,7 @@
-import { sleepWindowOf } from "@/utils/energy/scores";
 import { overlapOf } from "@/utils/sun/solarNight";
 import { DAY, MINUTE } from "@/utils/time/units";
+
+import { sleepWindowOf } from "./sleepWindow";
 
 const LONGEST = 7 * DAY;
 

@@ -4,6 +4,7 @@ import { MINUTE, toMs } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";
 
 import { unpackMinutes } from "./epochCodec";
+import { sleepWindowOf } from "./sleepWindow";
 
 const CURVE_POINTS = 160;
 
@@ -51,7 +52,7 @@ const curveOf = (run, minutesPerPoint) => {
  * `curves` of `{ at, motion }` points, one for each stretch that a sensor covered.
  */
 export const nightTimeline = (night, packed) => {
-    const [start, end] = [toMs(night.start), toMs(night.end)];
+    const { start, end } = sleepWindowOf(night);
     const minutes = sensedMinutes(packed, start, end);
     const covered = unbrokenRuns(minutes);
     return {

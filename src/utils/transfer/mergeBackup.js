@@ -1,8 +1,8 @@
 import { rulesOf } from "@/utils/alarms/rules";
-import { sleepWindowOf } from "@/utils/energy/scores";
 import { DEFAULT_TONE, TONE_IDS } from "@/utils/model/alarm";
 import { range } from "@/utils/numbers";
 import { finishNight } from "@/utils/sleep/finishNight";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { dateToDay } from "@/utils/time/calendar";
 import { SECOND, toMs } from "@/utils/time/units";
 import { localDay } from "@/utils/time/zone";

@@ -1,5 +1,5 @@
-import { sleepWindowOf } from "@/utils/energy/scores";
 import { exclusionOf } from "@/utils/sleep/sleepDays";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { overlapOf } from "@/utils/sun/solarNight";
 import { DAY, MINUTE } from "@/utils/time/units";
 

@@ -2,7 +2,8 @@ import * as v from "valibot";
 
 import { alignmentOf, scoreNight } from "@/utils/energy/scores";
 import { Night } from "@/utils/model/night";
-import { assembleNight, minutesInBed } from "@/utils/sleep/assembleNight";
+import { assembleNight } from "@/utils/sleep/assembleNight";
+import { minutesInBed } from "@/utils/sleep/sleepWindow";
 
 import { COLUMNS } from "./formats/eastsillColumns";
 import { Refusal, quoted } from "./refusal";

@@ -1,7 +1,8 @@
 import * as v from "valibot";
 
 import { NOTE_MAX, Sounds, TAG_MAX } from "@/utils/model/night";
-import { assembleNight, minutesInBed } from "@/utils/sleep/assembleNight";
+import { assembleNight } from "@/utils/sleep/assembleNight";
+import { minutesInBed } from "@/utils/sleep/sleepWindow";
 import { offeredTags } from "@/utils/sleep/tags";
 import { DAY, SECOND, toIso } from "@/utils/time/units";
 import { offsetAt } from "@/utils/time/zone";

@@ -1,5 +1,5 @@
-import { sleepWindowOf } from "@/utils/energy/scores";
 import { packMinutes } from "@/utils/sleep/epochCodec";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 import { nightTimeline, timeTicks } from "@/utils/sleep/timeline";
 import { MINUTE, toIso } from "@/utils/time/units";
 import { localMinute } from "@/utils/time/zone";

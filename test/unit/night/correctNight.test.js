@@ -1,7 +1,7 @@
-import { sleepWindowOf } from "@/utils/energy/scores";
 import { correctNight } from "@/utils/sleep/correctNight";
 import { packMinutes } from "@/utils/sleep/epochCodec";
 import { finishNight } from "@/utils/sleep/finishNight";
+import { sleepWindowOf } from "@/utils/sleep/sleepWindow";
 
 import { PLAIN_NIGHT, runsOf } from "../../support/motion";
 import { sleepOn } from "../../support/sleeps";
