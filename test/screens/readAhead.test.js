@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { commitData, loadHistory, saveNight } from "@/state/actions/nightActions";
+import { saveNight } from "@/state/actions/nightActions";
 
-import { makeSampleNights } from "../../dev/sampleNights";
+import { addSampleNights } from "../support/addSampleNights";
 import { renderApp } from "../support/renderApp";
 import { LONDON } from "../support/seed";
 
@@ -11,14 +11,7 @@ test("a listed night opens with its timeline, which then follows its epochs", as
         settings: { ...LONDON, onboarded: true },
         premium: true
     });
-    const records = makeSampleNights({
-        count: 1,
-        now: app.now(),
-        zone: "Europe/London",
-        place: LONDON
-    });
-    await app.dispatch(loadHistory());
-    await app.dispatch(commitData({ records }));
+    const [{ night, epochs }] = await addSampleNights(app, { count: 1 });
     fireEvent.press(screen.getByRole("tab", { name: /Sleep$/ }));
     await app.settle();
 
@@ -27,7 +20,6 @@ test("a listed night opens with its timeline, which then follows its epochs", as
     await app.settle();
     expect(screen.queryByText("No sensor data")).toBeNull();
 
-    const [{ night, epochs }] = records;
     const cutShort = { ...epochs, minutes: epochs.minutes.slice(0, 400) };
     await app.dispatch(saveNight({ ...night }, cutShort));
     expect(screen.getByText("No sensor data")).toBeOnTheScreen();

@@ -3,10 +3,9 @@ import { router } from "expo-router";
 import { Modal, Platform, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { commitData, loadHistory } from "@/state/actions/nightActions";
 import { oldRingOpened } from "@/state/actions/ringActions";
 
-import { makeSampleNights } from "../../dev/sampleNights";
+import { addSampleNights } from "../support/addSampleNights";
 import { daily, ringing, tuesday } from "../support/alarms";
 import { nativeFaults } from "../support/nativeFaults";
 import { renderApp } from "../support/renderApp";
@@ -57,14 +56,7 @@ describe.each(["ios", "android"])("the whole app on %s", (platform) => {
     beforeEach(() => open(platform));
 
     test("draws every tab and page", async () => {
-        const records = makeSampleNights({
-            count: 30,
-            now: app.now(),
-            zone: "Europe/London",
-            place: LONDON
-        });
-        await app.dispatch(loadHistory());
-        await app.dispatch(commitData({ records }));
+        const records = await addSampleNights(app, { count: 30 });
 
         for (const [name, content] of Object.entries(TABS)) {
             await press("tab", new RegExp(`${name}$`));

@@ -11,10 +11,10 @@ import { TONE_IDS } from "@/utils/model/alarm";
 import { EVERY_DAY } from "@/utils/time/calendar";
 import { HOUR, toMs } from "@/utils/time/units";
 
-import { makeSampleNights } from "../../../dev/sampleNights";
+import { addSampleNights } from "../../support/addSampleNights";
 import { LONDON } from "../../support/seed";
 import { backUp, belongingsOf, newPhone, open, restore } from "./appSupport";
-import { NOW, anyRecords } from "./support";
+import { anyRecords } from "./support";
 
 const oldPhone = async (count = 5) => {
     const app = await newPhone({
@@ -22,8 +22,7 @@ const oldPhone = async (count = 5) => {
         settings: { ...LONDON, onboarded: true, sunriseEnabled: true },
         alarms: [{ hour: 6, repeatDays: [1, 2] }]
     });
-    const sample = { count, now: NOW, zone: "Europe/London", place: LONDON, seed: 3 };
-    await app.dispatch(commitData({ records: makeSampleNights(sample) }));
+    await addSampleNights(app, { count, seed: 3 });
     return app;
 };
 
