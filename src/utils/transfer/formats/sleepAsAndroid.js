@@ -13,7 +13,8 @@ const wideRow = (delimiter) => {
     const mark = `[${delimiter}]`;
     // A header, an Id, or the empty cells before noise levels: never a line of a comment.
     const opening = `"?(?:Id"?${mark}|\\d{12}|\\d[.,]\\d+E)|${mark}{13}`;
-    const cell = `(?:(?:"[^"]*")+|[^"\\r\\n${delimiter}]*)${mark}`;
+    // Doubled quotes are counted, because millions would overflow the matcher's stack.
+    const cell = `(?:(?:"[^"]*"){1,99}|[^"\\r\\n${delimiter}]*)${mark}`;
     const figure = `"?[\\d:.E-]*"?${mark}`;
     return new RegExp(
         `^(?=${opening})((?:${cell}){${NAMED_COLUMNS}})(?:${figure}){4}.*`,
