@@ -33,7 +33,7 @@ const solarFields = (fields, { start, end }) => {
 
 /**
  * A Night with its solar night, summary and scores. `span` is its start and end in
- * milliseconds. The fields are not checked, which would slow an import of thousands.
+ * milliseconds. The fields go unchecked, since checking thousands slows an import.
  */
 export const assembleNight = (fields, span, figures = { staging: "none" }) => {
     const durationMin = minutesInBed(span);
