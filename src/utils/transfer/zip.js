@@ -1,3 +1,4 @@
+import { buf as crc32 } from "crc-32";
 import { strFromU8, unzipSync } from "fflate";
 import { Inflate } from "pako/browser/inflate";
 
@@ -10,6 +11,8 @@ import { eachChunk } from "./slices";
 // Deflate packs up to a thousand to one, so a chunk is kept small.
 const CHUNK_BYTES = 16 * 1024;
 const ENTRY_SIGNATURE = 0x04034b50;
+const TRAILER_SIGNATURE = 0x08074b50;
+const HAS_TRAILER = 0x8;
 const UTF8_NAME = 0x800;
 
 export const isZip = (bytes) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 0x09;
@@ -29,11 +32,15 @@ const chooseExport = (entries) => {
     return found[0];
 };
 
+// A trailer's signature is optional.
+const trailerFieldsAt = (view, end) =>
+    view.getUint32(end, true) === TRAILER_SIGNATURE ? end + 4 : end;
+
 /**
  * Steps from entry to entry by their listed sizes. Android writes none in an entry's own
  * header, so fflate's `Unzip` would end it at any packed bytes that look like a signature.
  */
-const packedBytesOf = (wanted, bytes, entries) => {
+const readEntry = (wanted, bytes, entries) => {
     const sizes = new Map(entries.map(({ name, size }) => [name, size]));
     const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
     for (let at = 0; at >= 0; at = bytes.indexOf(bytes[0], at + 1)) {
@@ -45,7 +52,13 @@ const packedBytesOf = (wanted, bytes, entries) => {
         const name = strFromU8(bytes.subarray(at + 30, nameEnd), !(flags & UTF8_NAME));
         const start = nameEnd + extraLength;
         const end = start + (sizes.get(name) ?? 0);
-        if (name === wanted) return bytes.subarray(start, end);
+        if (name === wanted) {
+            const crcAt = flags & HAS_TRAILER ? trailerFieldsAt(view, end) : at + 14;
+            return {
+                packed: bytes.subarray(start, end),
+                crc: view.getInt32(crcAt, true)
+            };
+        }
         at = end - 1;
     }
     throw new Refusal("damagedZip");
@@ -64,20 +77,18 @@ export const unpackExport = async (bytes, take, onProgress) => {
         const entries = listEntries(bytes);
         checkSize(sum(entries.map((entry) => entry.originalSize)));
         const { name, compression, originalSize } = chooseExport(entries);
+        const entry = readEntry(name, bytes, entries);
         let left = originalSize;
+        let crc = 0;
         const count = (chunk) => {
             left -= chunk.length;
             if (left < 0) throw new Refusal("damagedZip");
+            crc = crc32(chunk, crc);
             take(chunk);
         };
         const push = compression ? inflatingTo(count) : count;
-        await eachChunk(
-            packedBytesOf(name, bytes, entries),
-            CHUNK_BYTES,
-            push,
-            onProgress
-        );
-        if (left) throw new Refusal("damagedZip");
+        await eachChunk(entry.packed, CHUNK_BYTES, push, onProgress);
+        if (left || crc !== entry.crc) throw new Refusal("damagedZip");
     } catch (error) {
         throw error instanceof Refusal ? error : new Refusal("damagedZip");
     }

@@ -2,6 +2,8 @@ import fc from "fast-check";
 import { strToU8, zipSync } from "fflate";
 import Papa from "papaparse";
 
+import { Refusal } from "@/utils/transfer/refusal";
+
 import { sleepAsAndroidExport, streamedZip } from "../../support/exportFiles";
 import { NOW, importFile, pleesFile } from "./support";
 
@@ -36,6 +38,24 @@ test("packed bytes that look like the end of an entry do not end it", async () =
     };
     const { nights } = await importFile(streamedZip(files, { level: 0 }));
     expect(nights.map((night) => night.note)).toEqual([note]);
+});
+
+test.each([
+    ["before its bytes", (files) => zipSync(files, { level: 0 })],
+    ["after its bytes", streamedZip]
+])("no flipped bit alters a night in a zip with its checksum %s", async (_, pack) => {
+    const file = strToU8(pleesFile([[NOW - 25_000_000, NOW, "Woke once"]]));
+    const zip = pack({ "sleep-export.csv": file });
+    const intact = await importFile(zip);
+    expect(intact.nights).toHaveLength(1);
+    await fc.assert(
+        fc.asyncProperty(fc.nat(zip.length - 1), fc.nat(7), async (at, bit) => {
+            const damaged = Uint8Array.from(zip);
+            damaged[at] ^= 1 << bit;
+            const outcome = await importFile(damaged).catch((error) => error);
+            expect([intact, expect.any(Refusal)]).toContainEqual(outcome);
+        })
+    );
 });
 
 test("progress rises in small steps to the end", async () => {
